@@ -1,6 +1,9 @@
 /** One kind of work that the engine does. Inputs, events and results travel as JSON. */
 export interface Job<File extends string, Input, Event, Result> {
-  /** The engine knows files only by these names; the host maps each to a path. */
+  /**
+   * The engine knows files only by these names; the host maps each to a path. A name may stand
+   * for a folder, whose files are numbered: `photos/7`.
+   */
   file: File;
   input: Input;
   event: Event;

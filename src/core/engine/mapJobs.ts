@@ -1,3 +1,4 @@
+import type { LonLat } from '@core/geo/types';
 import type { Frame, Pyramid, Sheet } from '@core/model/sheet';
 
 import type { Job, Refusal } from './job';
@@ -8,6 +9,10 @@ export interface TileMapInput {
   crs?: string;
   /** The main frame when left out. */
   frameKey?: string;
+  /** Points to locate, as fractions of the whole image from its top-left corner. */
+  at?: [u: number, v: number][];
+  /** How many workers make tiles; chosen from the device's cores and memory when left out. */
+  workers?: number;
 }
 
 export interface TiledMap {
@@ -19,7 +24,10 @@ export interface TiledMap {
 
 export type TileMapEvent =
   | { type: 'progress'; fraction: number }
-  /** The `preview` archive and the `thumbnail` JPEG are whole on disk. */
+  /**
+   * The `preview` archive is whole on disk. A sheet that is quicker to finish than to preview has
+   * none. The `tiles` archive and the `thumbnail` JPEG are whole when the job ends.
+   */
   | ({ type: 'preview' } & TiledMap);
 
 export interface MapJobs {
@@ -27,6 +35,6 @@ export interface MapJobs {
     'source' | 'preview' | 'tiles' | 'thumbnail',
     TileMapInput,
     TileMapEvent,
-    ({ outcome: 'map' } & TiledMap) | Refusal
+    ({ outcome: 'map'; at?: LonLat[] } & TiledMap) | Refusal
   >;
 }

@@ -1,0 +1,1 @@
+export type VectorJobs = Record<never, never>;
