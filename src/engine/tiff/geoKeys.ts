@@ -1,6 +1,7 @@
 import type { Crs } from '@core/crs/crs';
 import { datumByCode, ellipsoidByCode, identifyDatum } from '@core/crs/datum';
-import type { Datum, Ellipsoid, Unit, Where } from '@core/crs/definition';
+import type { Datum, Unit, Where } from '@core/crs/definition';
+import { ellipsoidFrom } from '@core/crs/ellipsoid';
 import { GEOGRAPHIC } from '@core/crs/methods';
 import { crsFromParts, crsFromSystem } from '@core/crs/resolve';
 import { findSystem } from '@core/crs/table';
@@ -14,12 +15,9 @@ import { readGeoKeys, type GeoKeys } from './geoKeysReader';
 const MODEL = { projected: 1, geographic: 2, geocentric: 3 };
 const GRAD_CODES = [9105, 9106];
 
-function readEllipsoid({ number }: GeoKeys): Ellipsoid | null {
-  const [major, minor] = [number('GeogSemiMajorAxis'), number('GeogSemiMinorAxis')];
-  if (!major) return ellipsoidByCode(number('GeogEllipsoid'));
-  const fromAxes = minor && minor !== major ? major / (major - minor) : 0;
-  return { semiMajorM: major, inverseFlattening: number('GeogInvFlattening') ?? fromAxes };
-}
+const readEllipsoid = ({ number }: GeoKeys) =>
+  ellipsoidFrom(number('GeogSemiMajorAxis'), number('GeogInvFlattening'), number('GeogSemiMinorAxis')) ??
+  ellipsoidByCode(number('GeogEllipsoid'));
 
 function readDatum(keys: GeoKeys): Datum | null {
   const geographicCode = keys.number('GeographicType') ?? 0;
