@@ -28,13 +28,17 @@ function kilometreLines({ gridAt }: SheetGrid) {
 }
 
 export const gridLines: Layer = ({ pen, grid }) =>
-  pen.draw(kilometreLines(grid).map(({ ends }) => ends), { stroke: GRID_INK, width: 0.3 });
+  pen.draw(
+    kilometreLines(grid).map(({ ends }) => ends),
+    { stroke: GRID_INK, width: 0.3 },
+  );
 
 function scaleBar(pen: Pen, y: number) {
   const step = 250 / METRES_PER_POINT;
   for (const part of series(0, 4, 1)) {
     const x = PAGE.width / 2 + (part - 2) * step;
-    if (part < 4) pen.draw([rectangle(x, y, step, 3)], { fill: part % 2 ? PAPER : INK, stroke: INK });
+    if (part < 4)
+      pen.draw([rectangle(x, y, step, 3)], { fill: part % 2 ? PAPER : INK, stroke: INK });
     pen.write(part < 4 ? String(part * 250) : '1000 m', [x, y + 10], { size: 6 });
   }
 }
@@ -51,14 +55,24 @@ export const collar =
     }
     pen.write(title, [LEFT, 31], { size: Math.min(20, 680 / title.length), font, anchor: 0 });
     pen.write(kind, [LEFT, 50], { size: 8.5, anchor: 0 });
-    pen.write('GENERATED PRACTICE TERRAIN', [RIGHT, 35], { size: 8, font, colour: NOTICE_INK, anchor: 1 });
+    pen.write('GENERATED PRACTICE TERRAIN', [RIGHT, 35], {
+      size: 8,
+      font,
+      colour: NOTICE_INK,
+      anchor: 1,
+    });
     pen.write('Not a real place. Not for navigation.', [RIGHT, 50], { size: 8.5, anchor: 1 });
     pen.write(`Scale 1:${SCALE.toLocaleString('en')}`, [PAGE.width / 2, 673], { size: 8, font });
     scaleBar(pen, 683);
-    [grid.name, 'Grid lines every 1000 metres', 'Heights and depths in metres'].forEach((line, at) =>
-      pen.write(line, [LEFT, 673 + at * 10], { size: 7, anchor: 0 }),
+    [grid.name, 'Grid lines every 1000 metres', 'Heights and depths in metres'].forEach(
+      (line, at) => pen.write(line, [LEFT, 673 + at * 10], { size: 7, anchor: 0 }),
     );
-    const arrow = [[0, 0], [5, 22], [0, 17], [-5, 22]].map(([x, y]): XY => [RIGHT - 8 + x!, 670 + y!]);
+    const arrow = [
+      [0, 0],
+      [5, 22],
+      [0, 17],
+      [-5, 22],
+    ].map(([x, y]): XY => [RIGHT - 8 + x!, 670 + y!]);
     pen.draw([arrow], { fill: INK });
     pen.write('Grid north', [RIGHT - 20, 683], { size: 7, anchor: 1 });
   };

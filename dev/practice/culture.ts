@@ -2,7 +2,6 @@ import type { XY } from '@core/crs/crs';
 import { centroid } from '@core/georef/fit';
 
 import { type Layer, series, smooth } from './layer';
-import { WATER_INK } from './nature';
 import { INK, polygon, rectangle, type Colour, type Paint } from './pen';
 import { FRAME, LANDMARK_RADIUS_M, LANDMARKS, METRES_PER_POINT } from './place';
 import { cellAt, pointOf, RELIEF_M, WATER_LEVEL_M, type Terrain } from './terrain';
@@ -30,8 +29,15 @@ export const road =
     const houses = series(250, 320, 5.5).flatMap((y) =>
       [-8, 5, 11].filter(() => terrain.random() < 0.55).map((aside) => roadAt(terrain, y, aside)),
     );
-    pen.draw(houses.map(([x, y]) => rectangle(x, y, 2.4 + terrain.random() * 1.6, 2.6)), { fill: INK });
-    pen.write('Benchmark', roadAt(terrain, 284, 22), { size: 9, font: 'Helvetica-Bold', anchor: 0 });
+    pen.draw(
+      houses.map(([x, y]) => rectangle(x, y, 2.4 + terrain.random() * 1.6, 2.6)),
+      { fill: INK },
+    );
+    pen.write('Benchmark', roadAt(terrain, 262, 24), {
+      size: 9,
+      font: 'Helvetica-Bold',
+      anchor: 0,
+    });
   };
 
 /** Named summits, each with a path from the road. */
@@ -49,7 +55,10 @@ export const trails =
       const path = series(0, 1, 1 / 64).map((share): XY => {
         const straight: XY = [fromX + (x - fromX) * share, fromY + (y - fromY) * share];
         const wander = Math.sin(Math.PI * share);
-        return [straight[0] + 7 * wander * noise(straight, 90), straight[1] + 20 * wander * noise(straight, 170)];
+        return [
+          straight[0] + 7 * wander * noise(straight, 90),
+          straight[1] + 20 * wander * noise(straight, 170),
+        ];
       });
       pen.draw([smooth(path, 2)], paint);
       pen.draw([polygon([x, y], 3, 3)], { fill: INK });
@@ -70,7 +79,8 @@ export const parcels =
         const ring = rectangle(x, y, side, side).map(skew);
         const middle = centroid(ring.slice(1));
         const share = (heightsM[cellAt(middle)]! - WATER_LEVEL_M) / RELIEF_M;
-        const fill = uses[Math.min(uses.length - 1, Math.floor((share + random() * 0.35) * uses.length))];
+        const fill =
+          uses[Math.min(uses.length - 1, Math.floor((share + random() * 0.35) * uses.length))];
         pen.draw([ring], { fill, stroke, width: 0.6 });
         if (!fill) pen.write(String(++lot), middle, { size: 6, colour: stroke });
       }
@@ -83,9 +93,17 @@ export const mains: Layer = ({ pen, terrain }) =>
     const main = alongRoad(terrain, 32, 7 + service * 7);
     const spurs = main
       .filter((_, at) => at % 5 === service + 1)
-      .map(([x, y], at) => series(0, 4 + terrain.random() * 3, 1).map((n): XY => [x + n * (at % 2 ? -36 : 36), y - n * 5]));
+      .map(([x, y], at) =>
+        series(0, 4 + terrain.random() * 3, 1).map((n): XY => [
+          x + n * (at % 2 ? -36 : 36),
+          y - n * 5,
+        ]),
+      );
     pen.draw([main, ...spurs], { stroke, width: 1.5 });
-    pen.draw([main, ...spurs].flat().map((point) => polygon(point, 2)), { fill: 0xffffff, stroke, width: 1 });
+    pen.draw(
+      [main, ...spurs].flat().map((point) => polygon(point, 2)),
+      { fill: 0xffffff, stroke, width: 1 },
+    );
   });
 
 /** Drawn last, so that nothing crosses their flat colour. */
@@ -99,10 +117,10 @@ export const landmarks: Layer = ({ pen, terrain }) => {
     });
     const isLake = point === LANDMARKS.lake.point;
     pen.draw([edge], { fill: rgb, stroke: isLake ? undefined : INK, width: 0.4, dash: [1.2, 1] });
-    pen.write(name, [x, y + radius + (isLake ? 6 : 12)], {
+    pen.write(name, [x, y + radius + (isLake ? -2 * radius - 7 : 12)], {
       size: 8.5,
       font: 'Times-BoldItalic',
-      colour: isLake ? WATER_INK : INK,
+      colour: isLake ? 0x17507a : INK,
     });
   }
 };

@@ -18,10 +18,13 @@ const DEFAULTS: Omit<SheetOptions, 'format'> = {
 };
 
 /** The path of a generated sheet, named after its title. It is drawn again only when this code changes. */
-export async function practiceSheet(wanted: Partial<SheetOptions> & Pick<SheetOptions, 'format'>): Promise<string> {
+export async function practiceSheet(
+  wanted: Partial<SheetOptions> & Pick<SheetOptions, 'format'>,
+): Promise<string> {
   const options = { ...DEFAULTS, ...wanted };
   const hash = createHash('sha256').update(JSON.stringify(options));
-  for (const source of readdirSync(__dirname)) hash.update(readFileSync(path.join(__dirname, source)));
+  for (const source of readdirSync(__dirname))
+    hash.update(readFileSync(path.join(__dirname, source)));
   const name = `${options.title.replace(/[/\\:]/g, ' ')}.${options.format}`;
   const file = path.join(CACHE, hash.digest('hex').slice(0, 12), name);
   if (!existsSync(file)) {

@@ -8,7 +8,13 @@ import type { SheetGrid } from './place';
 import type { Terrain } from './terrain';
 
 /** Draws one kind of thing on the sheet. */
-export type Layer = (sheet: { pdf: PDF; page: PDFPage; pen: Pen; terrain: Terrain; grid: SheetGrid }) => void;
+export type Layer = (sheet: {
+  pdf: PDF;
+  page: PDFPage;
+  pen: Pen;
+  terrain: Terrain;
+  grid: SheetGrid;
+}) => void;
 
 /** `from`, `from + step` and so on, as far as `to`. */
 export const series = (from: number, to: number, step: number): number[] =>
@@ -16,6 +22,8 @@ export const series = (from: number, to: number, step: number): number[] =>
 
 /** Rounds off a line's corners and keeps its ends. */
 export function smooth(line: XY[], passes: number): XY[] {
-  const once = line.map((point, at) => (at && line[at + 1] ? centroid(line.slice(at - 1, at + 2)) : point));
+  const once = line.map((point, at) =>
+    at && line[at + 1] ? centroid(line.slice(at - 1, at + 2)) : point,
+  );
   return passes > 1 ? smooth(once, passes - 1) : once;
 }

@@ -1,3 +1,4 @@
+import { PdfBool, type PdfStream } from '@libpdf/core';
 import { PNG } from 'pngjs';
 
 import type { XY } from '@core/crs/crs';
@@ -6,7 +7,16 @@ import { toDegrees } from '@core/geo/angles';
 import { type Layer, series, smooth } from './layer';
 import { channels, INK, polygon, type Colour } from './pen';
 import { FRAME, LANDMARKS, PAGE } from './place';
-import { beside, cellAt, COLUMNS, pointOf, RELIEF_M, ringsAt, ROWS, WATER_LEVEL_M } from './terrain';
+import {
+  beside,
+  cellAt,
+  COLUMNS,
+  pointOf,
+  RELIEF_M,
+  ringsAt,
+  ROWS,
+  WATER_LEVEL_M,
+} from './terrain';
 
 export const WATER_INK = 0x2f7fb5;
 const STREAM_FLOW = 170;
@@ -25,12 +35,14 @@ export const relief =
     });
     const { left, top, width, height } = FRAME;
     const embedded = pdf.embedPng(PNG.sync.write(image, { colorType: 2 }));
+    (pdf.getObject(embedded.ref) as PdfStream).set('Interpolate', PdfBool.of(true));
     page.drawImage(embedded, { x: left, y: PAGE.height - top - height, width, height });
   };
 
 export const woods: Layer = ({ pen, terrain: { points, heightsM, noise } }) => {
   const cover = points.map(
-    (point, cell) => noise(point, 150) - 4.5 * Math.abs((heightsM[cell]! - WATER_LEVEL_M) / RELIEF_M - 0.3),
+    (point, cell) =>
+      noise(point, 150) - 4.5 * Math.abs((heightsM[cell]! - WATER_LEVEL_M) / RELIEF_M - 0.3),
   );
   pen.draw(ringsAt(cover, -0.95), { fill: 0x7fbf5a, opacity: 0.34 });
 };
@@ -50,7 +62,12 @@ export const contourLines =
           const [[x, y], [nextX, nextY]] = [ring[at - 2]!, ring[at + 2]!];
           if (x === nextX || y === nextY) continue; // along the frame
           const angleDeg = toDegrees(Math.atan((y - nextY) / (nextX - x)));
-          pen.write(String(levelM), ring[at]!, { size: 5, colour: stroke, angleDeg, ground: 0xf3f2e4 });
+          pen.write(String(levelM), ring[at]!, {
+            size: 5,
+            colour: stroke,
+            angleDeg,
+            ground: 0xf3f2e4,
+          });
         }
       }
     }

@@ -57,23 +57,41 @@ export function penOn(page: PDFPage) {
     const path = page.drawPath();
     const round = (points: number) => Math.round(points * 100) / 100;
     for (const line of lines) {
-      line.forEach(([x, y], at) => path[at ? 'lineTo' : 'moveTo'](round(x), round(PAGE.height - y)));
+      line.forEach(([x, y], at) =>
+        path[at ? 'lineTo' : 'moveTo'](round(x), round(PAGE.height - y)),
+      );
     }
-    const area = fill === undefined ? null : { color: ink(fill), opacity, windingRule: 'evenodd' as const };
+    const area =
+      fill === undefined ? null : { color: ink(fill), opacity, windingRule: 'evenodd' as const };
     if (stroke === undefined) return path.fill({ ...area });
-    const edge = { borderColor: ink(stroke), borderWidth: width, dashArray: dash, lineJoin: 'round' as const };
-    return area ? path.fillAndStroke({ ...area, ...edge }) : path.stroke({ ...edge, borderOpacity: opacity });
+    const edge = {
+      borderColor: ink(stroke),
+      borderWidth: width,
+      dashArray: dash,
+      lineJoin: 'round' as const,
+    };
+    return area
+      ? path.fillAndStroke({ ...area, ...edge })
+      : path.stroke({ ...edge, borderOpacity: opacity });
   }
 
   function write(text: string, [x, y]: XY, lettering: Lettering) {
-    const { size, colour = INK, font = 'Helvetica', anchor = 0.5, angleDeg = 0, ground } = lettering;
+    const {
+      size,
+      colour = INK,
+      font = 'Helvetica',
+      anchor = 0.5,
+      angleDeg = 0,
+      ground,
+    } = lettering;
     const length = measureText(text, font, size);
     const [cos, sin] = [Math.cos(toRadians(angleDeg)), Math.sin(toRadians(angleDeg))];
     const place = (along: number, below: number): XY => [
       x + (along - anchor * length) * cos + below * sin,
       y - (along - anchor * length) * sin + below * cos,
     ];
-    if (ground) draw([[place(-1, 0), place(length + 1, 0)]], { stroke: ground, width: size, opacity: 0.8 });
+    if (ground)
+      draw([[place(-1, 0), place(length + 1, 0)]], { stroke: ground, width: size, opacity: 0.8 });
     const [left, baseline] = place(0, size * 0.35);
     const rotate = { angle: angleDeg, origin: { x: left, y: PAGE.height - baseline } };
     page.drawText(text, { ...rotate.origin, size, font, color: ink(colour), rotate });

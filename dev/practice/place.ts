@@ -42,7 +42,7 @@ const landmark = (name: string, point: XY, rgb: [number, number, number]) => ({
   position: sheetGrid(PRACTICE_CENTRE).lonLatAt(point),
 });
 
-/** The same for every seed and theme. */
+/** The same for every seed, on all themes but the nautical one. */
 export const LANDMARKS = {
   lake: landmark('Mirror Lake', [216, 414], [160, 208, 234]),
   pit: landmark('Cinder Pit', [468, 162], [204, 102, 76]),

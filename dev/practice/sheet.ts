@@ -48,7 +48,8 @@ export async function drawSheet(options: SheetOptions): Promise<Uint8Array> {
   const grid = sheetGrid(centre);
   const sheet = { pdf, page, grid, pen: penOn(page), terrain: makeTerrain(seed) };
   const { kind, layers } = THEMES[theme];
-  for (const layer of [...layers, gridLines, landmarks, collar(title, kind)]) layer(sheet);
+  const marks = theme === 'nautical' ? [] : [landmarks];
+  for (const layer of [...layers, gridLines, ...marks, collar(title, kind)]) layer(sheet);
   if (georeferenced) page.dict.set('VP', PdfArray.of(viewport(grid)));
   const bytes = await pdf.save();
   return format === 'pdf' ? bytes : toTiff(bytes, dpi, georeferenced ? grid : null);

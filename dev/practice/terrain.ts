@@ -20,7 +20,8 @@ export const pointOf = (cell: number): XY => [
   FRAME.top + (Math.floor(cell / COLUMNS) + 0.5) * CELL_PT,
 ];
 
-const within = (value: number, count: number) => Math.max(0, Math.min(count - 1, Math.floor(value)));
+const within = (value: number, count: number) =>
+  Math.max(0, Math.min(count - 1, Math.floor(value)));
 
 export const cellAt = ([x, y]: XY): number =>
   within((y - FRAME.top) / CELL_PT, ROWS) * COLUMNS + within((x - FRAME.left) / CELL_PT, COLUMNS);
@@ -33,7 +34,9 @@ const STEPS = [-1, 0, 1].flatMap((down) =>
 );
 
 const blur = (values: number[]) =>
-  CELLS.map((cell) => STEPS.reduce((sum, s) => sum + values[beside(cell, s.right, s.down)]!, 0) / 9);
+  CELLS.map(
+    (cell) => STEPS.reduce((sum, s) => sum + values[beside(cell, s.right, s.down)]!, 0) / 9,
+  );
 
 /** Where each cell drains to, how many cells drain through it, and the cells from ridge to river. */
 function drain(heights: number[], isWater: boolean[], roughness: number[]) {
@@ -57,7 +60,10 @@ export function makeTerrain(seed: number) {
   const random = randomLcg(seed);
   const simplex = createNoise2D(random);
   const noise = ([x, y]: XY, sizePt: number) =>
-    [1, 2.1, 4.3, 8.9].reduce((sum, f) => sum + simplex((x * f) / sizePt + sizePt, (y * f) / sizePt) / f, 0);
+    [1, 2.1, 4.3, 8.9].reduce(
+      (sum, f) => sum + simplex((x * f) / sizePt + sizePt, (y * f) / sizePt) / f,
+      0,
+    );
 
   const [lakeX, lakeY] = LANDMARKS.lake.point;
   const lean = random() * 0.7 - 0.45;
@@ -66,15 +72,22 @@ export function makeTerrain(seed: number) {
   const valleyX = (y: number) => lakeX + bend(y) - bend(lakeY);
   const riverX = (y: number) => valleyX(y) + 7 * simplex(y / 42, 3);
   const points = CELLS.map(pointOf);
-  const lake = points.map(([x, y]) => 34 + 7 * noise([x, y], 70) - Math.hypot(x - valleyX(y), (y - lakeY) / 1.7));
-  const fromWater = points.map(([x, y], cell) => Math.min(Math.abs(x - riverX(y)) - CELL_PT, -lake[cell]!));
+  const lake = points.map(
+    ([x, y]) => 34 + 7 * noise([x, y], 70) - Math.hypot(x - valleyX(y), (y - lakeY) / 1.7),
+  );
+  const fromWater = points.map(([x, y], cell) =>
+    Math.min(Math.abs(x - riverX(y)) - CELL_PT, -lake[cell]!),
+  );
   const isWater = fromWater.map((distance) => distance <= 0);
   const uplift = points.map(
-    (point, cell) => Math.min(1, 0.06 + (fromWater[cell]! / 75) ** 2) * Math.exp(0.5 * noise(point, 330)),
+    (point, cell) =>
+      Math.min(1, 0.06 + (fromWater[cell]! / 75) ** 2) * Math.exp(0.5 * noise(point, 330)),
   );
   const roughness = CELLS.map(() => 0.35 + random());
 
-  let heights = fromWater.map((distance, cell) => distance * (1 + 0.05 * noise(points[cell]!, 240)));
+  let heights = fromWater.map(
+    (distance, cell) => distance * (1 + 0.05 * noise(points[cell]!, 240)),
+  );
   let drainage = drain(heights, isWater, roughness);
   for (let pass = 0; pass < EROSION_PASSES; pass++) {
     if (pass) drainage = drain(heights, isWater, roughness);
@@ -82,7 +95,8 @@ export function makeTerrain(seed: number) {
     for (const cell of drainage.downhill.reverse()) {
       const next = drainage.outlet[cell]!;
       const [[x, y], [nextX, nextY]] = [points[cell]!, points[next]!];
-      const rise = (Math.hypot(x - nextX, y - nextY) * uplift[cell]!) / (drainage.flow[cell]! + 14) ** 0.42;
+      const rise =
+        (Math.hypot(x - nextX, y - nextY) * uplift[cell]!) / (drainage.flow[cell]! + 14) ** 0.42;
       heights[cell] = isWater[cell] ? 0 : heights[next]! + rise;
     }
   }

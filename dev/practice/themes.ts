@@ -34,11 +34,17 @@ export const THEMES = {
       trails({ stroke: 0xd0312d, width: 2, dash: [5, 2] }),
     ],
   },
-  'land-use': { kind: 'Land use map', layers: [parcels(0xffffff, LAND_USES), water, road(0xffffff)] },
+  'land-use': {
+    kind: 'Land use map',
+    layers: [parcels(0xffffff, LAND_USES), water, road(0xffffff)],
+  },
   utility: {
     kind: 'Utility plan: water in blue, power in red, gas in yellow',
     layers: [ground(0xeceff1), parcels(0xa9b4ba), water, road(0xffffff), mains],
   },
   nautical: { kind: 'Nautical chart', layers: [ground(0xf5e3ad), contourLines(0xb89b5e), sea] },
-  survey: { kind: 'Survey plan', layers: [contourLines(0xcdbba6), parcels(INK), water, road(0xffffff)] },
+  survey: {
+    kind: 'Survey plan',
+    layers: [contourLines(0xcdbba6), parcels(INK), water, road(0xffffff)],
+  },
 } satisfies Record<string, { kind: string; layers: Layer[] }>;

@@ -29,7 +29,17 @@ function geoTags({ epsg, gridAt }: SheetGrid, metresPerPixel: number): Tag[] {
   return [
     [33_550, Float64Array.of(metresPerPixel, metresPerPixel, 0)],
     [33_922, Float64Array.of(0, 0, 0, ...gridAt([0, 0]), 0)],
-    [34_735, Uint16Array.from([[1, 1, 0, 3], [1024, 0, 1, 1], [1025, 0, 1, 1], [3072, 0, 1, epsg]].flat())],
+    [
+      34_735,
+      Uint16Array.from(
+        [
+          [1, 1, 0, 3],
+          [1024, 0, 1, 1],
+          [1025, 0, 1, 1],
+          [3072, 0, 1, epsg],
+        ].flat(),
+      ),
+    ],
   ];
 }
 
@@ -51,7 +61,11 @@ function directory(tags: Tag[], offset: number): Buffer {
 }
 
 /** The sheet as RGB in deflated strips, georeferenced if it has a grid. */
-export async function toTiff(pdf: Uint8Array, dpi: number, grid: SheetGrid | null): Promise<Buffer> {
+export async function toTiff(
+  pdf: Uint8Array,
+  dpi: number,
+  grid: SheetGrid | null,
+): Promise<Buffer> {
   const [width, height] = [(PAGE.width / 72) * dpi, (PAGE.height / 72) * dpi];
   const rgb = await renderRgb(pdf, width, height);
   const strips = series(0, height - 1, STRIP_ROWS).map((row) =>

@@ -17,7 +17,7 @@ path = next(p for d in osr.GetPROJSearchPaths() if os.path.exists(p := f"{d}/pro
 db = sqlite3.connect(f"file:{path}?mode=ro", uri=True)
 db.row_factory = sqlite3.Row
 ARCSEC = math.pi / 648_000
-WGS84, NAD83_HARN = 6326, 6152
+WGS84 = 6326
 UNKNOWN_ACCURACY_M = 99
 
 factors = {r[0]: r[1] for r in db.execute("select code, conv_factor from unit_of_measure")}
@@ -124,13 +124,10 @@ def read_shifts():
 
     for epsg in (True, True, False, False):
         extend(epsg)
-    for row in db.execute(
-        "select * from other_transformation where method_code = 9619 and param1_value = 0 and param2_value = 0"
-    ):
+    for row in geodetic.values():
         # County grids that enlarge the ellipsoid and keep NAD83's latitudes and longitudes.
-        for source, target in (ends(row), ends(row)[::-1]):
-            if source not in shifts and target in (WGS84, NAD83_HARN):
-                shifts[source] = [{**same, "accuracyM": 2, "values": []}]
+        if row["name"].startswith("GCS_NAD_1983_HARN_Adj_"):
+            shifts[row["datum_code"]] = [{**same, "accuracyM": 2, "values": []}]
     return shifts
 
 

@@ -21,7 +21,11 @@ export const isWgs84Shaped = (ellipsoid: Ellipsoid): boolean =>
   WGS84_SHAPES.some((shape) => sameEllipsoid(shape, ellipsoid));
 
 /** From whichever of its figures a file gives. */
-export function ellipsoidFrom(majorM?: number, inverseFlattening?: number, minorM?: number): Ellipsoid | null {
+export function ellipsoidFrom(
+  majorM?: number,
+  inverseFlattening?: number,
+  minorM?: number,
+): Ellipsoid | null {
   if (!majorM) return null;
   const fromAxes = minorM && minorM !== majorM ? majorM / (majorM - minorM) : 0;
   return { semiMajorM: majorM, inverseFlattening: inverseFlattening || fromAxes };

@@ -19,7 +19,10 @@ function isCutOff(bytes: Bytes): boolean {
 }
 
 /** Reads the whole file, which a PDF's scattered objects call for, and lists its pages. */
-export async function readPdf(file: InputFile, password?: string): Promise<{ bytes: Bytes; pages: Page[] }> {
+export async function readPdf(
+  file: InputFile,
+  password?: string,
+): Promise<{ bytes: Bytes; pages: Page[] }> {
   if (file.size > MAX_PDF_MB * 1e6) {
     throw new UserError(
       `This PDF is larger than the limit of ${MAX_PDF_MB} MB. Export it as a GeoTIFF or in parts.`,
@@ -31,7 +34,9 @@ export async function readPdf(file: InputFile, password?: string): Promise<{ byt
   }
   const pdf = await PDF.load(bytes, { credentials: password }).catch(() => null);
   if (pdf?.isEncrypted && !pdf.isAuthenticated) {
-    const message = password ? 'That password does not open this PDF.' : 'This PDF needs a password.';
+    const message = password
+      ? 'That password does not open this PDF.'
+      : 'This PDF needs a password.';
     throw new Refused({ outcome: 'password', message });
   }
   const pages = pdf?.getPages().map(({ dict }, index) => readPage(entriesOf(pdf, dict), index));

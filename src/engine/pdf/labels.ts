@@ -3,7 +3,8 @@ import { readableName } from '@core/crs/names';
 import type { PdfFrame } from './frames';
 
 /** What map-making programs call a frame that nobody named; some put its projection there. */
-const DEFAULT_NAME = /^((new|main|map|data|layers?|frame|viewport|untitled|inset) *)*$|\/.*(UTM|Mercator|Lambert|Polyconic)/i;
+const DEFAULT_NAME =
+  /^((new|main|map|data|layers?|frame|viewport|untitled|inset) *)*$|\/.*(UTM|Mercator|Lambert|Polyconic)/i;
 const MAX_NAME_LENGTH = 60;
 
 /** A label for each frame that tells it from the others, such as "Page 2 · Inset: Town centre". */

@@ -19,7 +19,14 @@ const DATUMS: Record<string, number> = {
   SAN: 6618, PRP: 6248, HEN: 6255, INF: 6239, INH: 6240, LUZ: 6253, KEA: 6245, AIN: 6204,
 };
 
-const ELLIPSOIDS: Record<string, number> = { WE: 7030, RF: 7019, CC: 7008, IN: 7022, BR: 7004, AA: 7001 };
+const ELLIPSOIDS: Record<string, number> = {
+  WE: 7030,
+  RF: 7019,
+  CC: 7008,
+  IN: 7022,
+  BR: 7004,
+  AA: 7001,
+};
 
 const METHODS: Record<string, string> = {
   AC: 'Albers Equal Area',
@@ -48,9 +55,14 @@ function readDatum(projection: Entries): Datum | null {
     code: DATUMS[name.toUpperCase().replace(/-.*/, '')],
     names: [name],
     ellipsoid: shape
-      ? ellipsoidFrom(shape.number('SemiMajorAxis'), shape.number('InvFlattening'), shape.number('SemiMinorAxis'))
+      ? ellipsoidFrom(
+          shape.number('SemiMajorAxis'),
+          shape.number('InvFlattening'),
+          shape.number('SemiMinorAxis'),
+        )
       : ellipsoidByCode(ELLIPSOIDS[own?.text('Ellipsoid') ?? '']),
-    toWgs84: shift && ['dx', 'dy', 'dz', 'rx', 'ry', 'rz', 'sf'].map((key) => shift.number(key) ?? 0),
+    toWgs84:
+      shift && ['dx', 'dy', 'dz', 'rx', 'ry', 'rz', 'sf'].map((key) => shift.number(key) ?? 0),
   });
 }
 

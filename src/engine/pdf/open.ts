@@ -25,14 +25,18 @@ function describeFrames(frames: PdfFrame[]): Frame[] {
 }
 
 export const openPdf: OpenRaster<PdfRecipe> = async (file, { password = '', crs, frameKey }) => {
-  const [pdfium, { bytes, pages }] = await Promise.all([wasmPart('pdfium'), readPdf(file, password)]);
+  const [pdfium, { bytes, pages }] = await Promise.all([
+    wasmPart('pdfium'),
+    readPdf(file, password),
+  ]);
   const frames = pages.flatMap((page) => readFrames(page, crs));
   if (!frames.length) throw new Refused({ outcome: 'no-location', message: NO_LOCATION });
   const frame = frames.find(({ key }) => !frameKey || key === frameKey);
   if (!frame) throw new UserError('This PDF has no such page or inset.');
   const { placed, extent } = frame;
   if (!placed) {
-    const message = 'This PDF’s coordinate system is missing or unknown. Choose the one it was made in.';
+    const message =
+      'This PDF’s coordinate system is missing or unknown. Choose the one it was made in.';
     throw new Refused({ outcome: 'needs-crs', message, extent });
   }
 

@@ -14,10 +14,18 @@ export interface LoadedPage {
 }
 
 /** Starts PDFium in this worker and parses one page, reading only what that needs from the Blob. */
-export async function loadPage({ pdfium, file, password, pageIndex }: PdfRecipe): Promise<LoadedPage> {
+export async function loadPage({
+  pdfium,
+  file,
+  password,
+  pageIndex,
+}: PdfRecipe): Promise<LoadedPage> {
   let memory: WebAssembly.Memory;
   const library = await init({
-    instantiateWasm(imports: WebAssembly.Imports, receive: (instance: WebAssembly.Instance) => void) {
+    instantiateWasm(
+      imports: WebAssembly.Imports,
+      receive: (instance: WebAssembly.Instance) => void,
+    ) {
       const instance = new WebAssembly.Instance(pdfium, imports);
       memory = instance.exports.memory as WebAssembly.Memory;
       receive(instance);
@@ -28,10 +36,13 @@ export async function loadPage({ pdfium, file, password, pageIndex }: PdfRecipe)
   library.PDFiumExt_Init();
 
   const reader = new FileReaderSync();
-  const readBlock = library.pdfium.addFunction((_: number, from: number, to: number, size: number) => {
-    heap().set(new Uint8Array(reader.readAsArrayBuffer(file.slice(from, from + size))), to);
-    return 1;
-  }, 'iiiii');
+  const readBlock = library.pdfium.addFunction(
+    (_: number, from: number, to: number, size: number) => {
+      heap().set(new Uint8Array(reader.readAsArrayBuffer(file.slice(from, from + size))), to);
+      return 1;
+    },
+    'iiiii',
+  );
   const fileAccess = Uint32Array.of(file.size, readBlock, 0);
   const address = library.pdfium.wasmExports.malloc(fileAccess.byteLength);
   heap().set(new Uint8Array(fileAccess.buffer), address);

@@ -29,7 +29,16 @@ export const openPdfRows: OpenRows<PdfRecipe> = async ({ widthPx, heightPx, reci
   function draw(top: number, rows: number) {
     heap().fill(255, pixels, pixels + rows * stride);
     const bitmap = library.FPDFBitmap_CreateEx(widthPx, rows, OPAQUE_FOUR_BYTES, pixels, stride);
-    library.FPDF_RenderPageBitmap(bitmap, page, -leftPx, -topPx - top, pageWidthPx, pageHeightPx, 0, FLAGS);
+    library.FPDF_RenderPageBitmap(
+      bitmap,
+      page,
+      -leftPx,
+      -topPx - top,
+      pageWidthPx,
+      pageHeightPx,
+      0,
+      FLAGS,
+    );
     library.FPDFBitmap_Destroy(bitmap);
     drawn = { top, bottom: top + rows };
   }

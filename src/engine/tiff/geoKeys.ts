@@ -16,8 +16,11 @@ const MODEL = { projected: 1, geographic: 2, geocentric: 3 };
 const GRAD_CODES = [9105, 9106];
 
 const readEllipsoid = ({ number }: GeoKeys) =>
-  ellipsoidFrom(number('GeogSemiMajorAxis'), number('GeogInvFlattening'), number('GeogSemiMinorAxis')) ??
-  ellipsoidByCode(number('GeogEllipsoid'));
+  ellipsoidFrom(
+    number('GeogSemiMajorAxis'),
+    number('GeogInvFlattening'),
+    number('GeogSemiMinorAxis'),
+  ) ?? ellipsoidByCode(number('GeogEllipsoid'));
 
 function readDatum(keys: GeoKeys): Datum | null {
   const geographicCode = keys.number('GeographicType') ?? 0;
