@@ -60,7 +60,7 @@ export function datumRows(dumped: DumpedDatum[], usable: Datum[]): unknown[][] {
   return usable.map(({ code, name, semiMajorM, inverseFlattening, meridianDeg, shifts }) => {
     const keys = owners.filter(([key, owner]) => key && owner === code).map(([key]) => `~${key}`);
     const ways = shifts.map(({ values, accuracyM, area }) =>
-      [values, accuracyM, ...(shifts.length > 1 ? [area] : [])].join(' '),
+      [values, accuracyM, ...(shifts.length > 1 || values ? [area] : [])].join(' '),
     );
     return [
       code,

@@ -65,7 +65,7 @@ function withShift({ code, name, datum, projection, unit }: Definition, shift?: 
 export function completeCrs(definition: Definition, where?: Where): Crs {
   const { shifts } = definition.datum;
   const first = withShift(definition, shifts[0]);
-  if (shifts.length < 2) return first;
+  if (!shifts[0]?.area) return first;
   const given =
     where && ('lonLat' in where ? where.lonLat : createProjection(first).toLonLat(where));
   const place = given?.every(Number.isFinite)

@@ -1,3 +1,5 @@
+import { wrap180 } from '@core/geo/angles';
+
 import { nameKey } from './names';
 
 /** A projection's parameters, in degrees and metres. */
@@ -58,10 +60,11 @@ const polar: Method = (p) => {
 const oblique =
   (origin: 'natural' | 'centre'): Method =>
   (p) => {
-    const gamma = p.gridAngle ?? p.azimuth;
-    const swiss = [p.azimuth, gamma].every((angle = 0) => Math.abs(angle - 90) < 1e-6);
+    const alpha = wrap180(p.azimuth ?? 0);
+    const gamma = wrap180(p.gridAngle ?? alpha);
+    const swiss = [alpha, gamma].every((angle) => Math.abs(angle - 90) < 1e-6);
     if (swiss && origin === 'centre') return centred('somerc')(p);
-    const line = { lat_0: p.latitude, lonc: p.longitude, alpha: p.azimuth, gamma };
+    const line = { lat_0: p.latitude, lonc: p.longitude, alpha, gamma };
     return { proj: 'omerc', ...line, k: p.scale, no_uoff: origin === 'natural' };
   };
 

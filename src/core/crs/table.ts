@@ -68,7 +68,13 @@ export function matchSystem(datumCode: number, projection: string, unit: Unit): 
   const key = PROJECTIONS.slice(PROJECTIONS.lastIndexOf('\n', at) + 1, at);
   const lines = SYSTEMS.match(new RegExp(`^\\d+\\|[^|]*\\|${datumCode}\\|${key}\\|.*`, 'gm')) ?? [];
   const systems = lines.map((line) => toSystem(line.split('|'), rowOf));
-  return systems.find((system) => system.unit.name === unit.name) ?? null;
+  const twins = systems.filter((system) => system.unit.name === unit.name);
+  // A twin that differs only in axis order is the lesser known.
+  return (
+    twins.find(({ name, deprecated }) => !deprecated && !/\([EN]-[EN]\)/.test(name)) ??
+    twins[0] ??
+    null
+  );
 }
 
 /** The proj4 terms of an EPSG conversion, such as 16017 for UTM zone 17N. */
