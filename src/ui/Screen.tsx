@@ -1,0 +1,95 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { goBack } from './goBack';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+import { useColours } from './theme';
+import { column, lifted, radius, space, touch } from './tokens';
+
+interface Props {
+  title: string;
+  /** A `tab` has a large title; a `page` has a back arrow and a `form` a cross. */
+  kind?: 'tab' | 'page' | 'form';
+  onBack?: () => void;
+  /** Icon buttons at the right of the title. */
+  actions?: ReactNode;
+  /** The main actions, held at the bottom and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  kind = 'page',
+  onBack = goBack,
+  actions,
+  footer,
+  scroll = true,
+  children,
+}: Props) {
+  const { ground, surface } = useColours();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const tab = kind === 'tab';
+  const bottom = tab || footer ? 0 : insets.bottom;
+  const edges = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    <View style={[styles.fill, edges, { backgroundColor: ground }]}>
+      <Row gap="xs" style={[styles.header, tab && styles.tabHeader]}>
+        {kind === 'page' && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
+        {kind === 'form' && <IconButton icon="close" label="Close" onPress={onBack} />}
+        <Text role="heading" kind={tab ? 'title' : 'heading'} numberOfLines={1} style={styles.fill}>
+          {title}
+        </Text>
+        {actions}
+      </Row>
+      {scroll ? (
+        <KeyboardAwareScrollView
+          style={styles.fill}
+          tabIndex={0}
+          bottomOffset={footerHeight + space.xl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.body, { paddingBottom: bottom + space.xl }]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.fill, styles.body, { paddingBottom: bottom }]}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[
+            styles.footer,
+            { backgroundColor: surface, paddingBottom: insets.bottom + space.lg },
+          ]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { ...column, minHeight: touch.walking + space.sm, paddingHorizontal: space.xs },
+  tabHeader: { paddingLeft: space.lg, marginTop: space.sm },
+  body: { ...column, flexGrow: 1, paddingHorizontal: space.lg, gap: space.md },
+  footer: {
+    ...column,
+    ...lifted,
+    padding: space.lg,
+    gap: space.sm,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+});

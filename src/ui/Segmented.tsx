@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { ChoiceProps } from './choice';
+import { Text } from './Text';
+import { useColours } from './theme';
+import { radius, space, touch } from './tokens';
+import { Touch } from './Touch';
+
+export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  const { outline, surface, tint } = useColours();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { borderColor: outline, backgroundColor: surface }]}
+    >
+      {options.map((option) => {
+        const on = option.value === value;
+        return (
+          <Touch
+            key={String(option.value)}
+            role="radio"
+            aria-checked={on}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, on && { backgroundColor: tint }]}
+          >
+            <Text kind={on ? 'smallStrong' : 'small'} style={styles.label}>
+              {option.label}
+            </Text>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.sheet, overflow: 'hidden' },
+  segment: { flex: 1, minHeight: touch.least, justifyContent: 'center', padding: space.xs },
+  label: { textAlign: 'center' },
+});

@@ -1,0 +1,48 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColours } from './theme';
+import { radius } from './tokens';
+
+interface Props {
+  uri?: string | null;
+  size?: number;
+  /** An icon or symbol, shown where there is no picture. */
+  children?: ReactNode;
+}
+
+/** The rounded square at the start of a row. */
+export function Thumb({ uri, size = 56, children }: Props) {
+  const { surface, hairline } = useColours();
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.tile,
+        { width: size, height: size, backgroundColor: surface, borderColor: hairline },
+      ]}
+    >
+      {uri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.field,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+});

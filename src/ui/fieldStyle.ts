@@ -1,0 +1,11 @@
+import { radius, space, touch } from './tokens';
+
+/** The box that every kind of form field is drawn in. */
+export const fieldBox = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  minHeight: touch.walking,
+  paddingLeft: space.md,
+  borderWidth: 1,
+  borderRadius: radius.field,
+} as const;
