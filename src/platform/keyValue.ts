@@ -9,3 +9,6 @@ export interface KeyValueStore {
   remove(keys: readonly string[]): Promise<void>;
   keys(): Promise<readonly string[]>;
 }
+
+/** Android's own cap of 6 MB is a few days of field work. This one holds many seasons. */
+export const STORAGE_CAP_MB = 2000;

@@ -1,0 +1,3 @@
+import type { ExpoConfig } from 'expo/config';
+
+export const MEDIA_PLUGINS: NonNullable<ExpoConfig['plugins']> = [];

@@ -1,0 +1,25 @@
+import type { Platform } from '@platform/platform';
+
+import { nativeDevice } from './device';
+import { createWebViewEngine } from './engine';
+import { nativeFiles } from './files';
+import { nativeKeyValue } from './keyValue';
+import { nativeMedia } from './media';
+import { NativeMapView } from './NativeMapView';
+import { nativeOnlineMaps } from './onlineMaps';
+import { nativePositioning } from './positioning';
+import { nativeServices } from './services';
+
+export function createNativePlatform(): Platform {
+  return {
+    device: nativeDevice,
+    files: nativeFiles,
+    keyValue: nativeKeyValue,
+    engineHost: createWebViewEngine(),
+    MapView: NativeMapView,
+    ...nativePositioning(),
+    ...nativeMedia(),
+    ...nativeServices(),
+    ...nativeOnlineMaps(),
+  };
+}
