@@ -1,0 +1,3 @@
+import type { MapTool } from '@features/map/mapTool';
+
+export const compassTool: MapTool = { id: 'compass' };

@@ -1,0 +1,3 @@
+export function ExchangePrompts() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExportAllSection() {
+  return null;
+}

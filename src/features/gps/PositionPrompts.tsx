@@ -1,0 +1,3 @@
+export function PositionPrompts() {
+  return null;
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import type { Problem } from '@state/maps/imports';
+import { Button } from '@ui/Button';
+import { Icon } from '@ui/Icon';
+import { ListRow } from '@ui/ListRow';
+import { Row } from '@ui/Row';
+import { Sheet } from '@ui/Sheet';
+import { Text } from '@ui/Text';
+
+export function ProblemsSheet({ problems, onClose }: { problems: Problem[]; onClose: () => void }) {
+  const showPlans = () => {
+    onClose();
+    router.push('/plans');
+  };
+  const buttons = (
+    <Row>
+      <Button large grow kind="outline" label="OK" onPress={onClose} />
+      {problems.some(({ needsPlan }) => needsPlan) && (
+        <Button large grow label="See plans" onPress={showPlans} />
+      )}
+    </Row>
+  );
+  return (
+    <Sheet
+      title={problems.length > 1 ? `${problems.length} files not imported` : 'Not imported'}
+      onClose={onClose}
+      footer={buttons}
+    >
+      <View role="alert">
+        {problems.map(({ fileName, message, needsPlan }, index) => (
+          <ListRow
+            key={index}
+            title={fileName}
+            leading={
+              <Icon name={needsPlan ? 'lock-outline' : 'file-alert-outline'} tone="danger" />
+            }
+          >
+            <Text>{message}</Text>
+          </ListRow>
+        ))}
+      </View>
+    </Sheet>
+  );
+}

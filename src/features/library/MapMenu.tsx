@@ -1,0 +1,68 @@
+import { useState } from 'react';
+
+import type { MapDoc } from '@core/model/mapDoc';
+import { useApp } from '@features/shell/appContext';
+import { ConfirmSheet } from '@ui/ConfirmSheet';
+import { MenuSheet } from '@ui/MenuSheet';
+import { PromptSheet } from '@ui/PromptSheet';
+
+import { MapDetails } from './MapDetails';
+
+export function MapMenu({ map, onClose }: { map: MapDoc; onClose: () => void }) {
+  const { library } = useApp();
+  const [step, setStep] = useState<'menu' | 'details' | 'rename' | 'delete'>('menu');
+
+  switch (step) {
+    case 'details':
+      return <MapDetails map={map} onClose={onClose} />;
+    case 'rename':
+      return (
+        <PromptSheet
+          title="Rename map"
+          field={{ label: 'Name' }}
+          initial={map.name}
+          onConfirm={(name) => library.rename(map.id, name)}
+          onClose={onClose}
+        />
+      );
+    case 'delete':
+      return (
+        <ConfirmSheet
+          danger
+          title={`Delete ${map.name}?`}
+          message="The map is removed from this phone. Your placemarks, tracks and photos stay."
+          confirmLabel="Delete map"
+          onConfirm={() => library.remove(map.id)}
+          onClose={onClose}
+        />
+      );
+    case 'menu':
+      return (
+        <MenuSheet
+          title={map.name}
+          onClose={onClose}
+          items={[
+            {
+              icon: 'information-outline',
+              title: 'Details',
+              stay: true,
+              onPress: () => setStep('details'),
+            },
+            {
+              icon: 'pencil-outline',
+              title: 'Rename',
+              stay: true,
+              onPress: () => setStep('rename'),
+            },
+            {
+              icon: 'trash-can-outline',
+              title: 'Delete',
+              tone: 'danger',
+              stay: true,
+              onPress: () => setStep('delete'),
+            },
+          ]}
+        />
+      );
+  }
+}

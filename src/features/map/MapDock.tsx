@@ -1,0 +1,45 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { useApp } from '@features/shell/appContext';
+import { useColours } from '@ui/theme';
+import { column, radius, space } from '@ui/tokens';
+
+import { MAP_TOOLS } from './mapTools';
+import { PositionBar } from './PositionBar';
+import { ToolParts } from './ToolParts';
+
+/** Under the map: the coordinates, then the toolbar or the open tool's panel. */
+export function MapDock() {
+  const { surface } = useColours();
+  const { bottom } = useSafeAreaInsets();
+  const tool = useStore(useApp().mapView, (state) => state.tool);
+  const Panel = MAP_TOOLS.find(({ id }) => id === tool)?.Panel;
+  return (
+    <View style={styles.dock}>
+      <PositionBar />
+      <View style={{ flexShrink: 1, backgroundColor: surface, paddingBottom: bottom }}>
+        {Panel ? (
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.panel}
+          >
+            <Panel />
+          </ScrollView>
+        ) : (
+          <View role="toolbar" aria-label="Map tools" style={styles.toolbar}>
+            <ToolParts part="Button" />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { flexShrink: 1, marginTop: -radius.card },
+  toolbar: { ...column, flexDirection: 'row', paddingVertical: space.sm },
+  panel: { ...column, gap: space.sm, padding: space.lg, paddingTop: space.xs },
+});

@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import beam from '@assets/images/heading-beam.png';
+import { positionLook, positionSource } from '@core/scene/positionOverlay';
+import { useApp } from '@features/shell/appContext';
+import { mapInk } from '@ui/tokens';
+
+import { MapOverlay } from './mapStage';
+
+export function PositionDot() {
+  const { fix, stale, headingDeg } = useStore(useApp().position);
+  const look = useMemo(() => positionLook(mapInk, { source: beam }, stale), [stale]);
+  const source = useMemo(() => fix && positionSource(fix, headingDeg), [fix, headingDeg]);
+  return source && <MapOverlay {...look} source={source} />;
+}
