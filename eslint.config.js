@@ -31,7 +31,14 @@ function layer(files, allowed, ...more) {
 
 module.exports = [
   {
-    ignores: ['**/dist/', '**/.expo/', '.cache/', 'assets/generated/', 'functions/lib/'],
+    ignores: [
+      '**/dist/',
+      '**/.expo/',
+      '.cache/',
+      'dev/public/',
+      'assets/generated/',
+      'functions/lib/',
+    ],
   },
   ...expo,
   prettier,

@@ -1,0 +1,31 @@
+import type { Platform } from '@platform/platform';
+
+import { createFrameEngine } from '../engine';
+import { browserMedia } from '../media';
+import { browserOnlineMaps } from '../onlineMaps';
+import { browserPositioning } from '../positioning';
+import { browserServices } from '../services';
+import { BrowserMapView, loadMapWorker } from './BrowserMapView';
+import { browserDevice } from './device';
+import { createBrowserFiles } from './files';
+import { browserKeyValue } from './keyValue';
+import { startServiceWorker } from './serviceWorker';
+
+export async function createBrowserPlatform(): Promise<Platform> {
+  const [engineHost] = await Promise.all([
+    createFrameEngine(),
+    startServiceWorker(),
+    loadMapWorker(),
+  ]);
+  return {
+    device: browserDevice,
+    files: createBrowserFiles(),
+    keyValue: browserKeyValue,
+    engineHost,
+    MapView: BrowserMapView,
+    ...browserPositioning(),
+    ...browserMedia(),
+    ...browserServices(),
+    ...browserOnlineMaps(),
+  };
+}

@@ -1,0 +1,3 @@
+export function MediaPanel() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Media } from '@platform/media';
+
+export const browserMedia = (): Media => ({});

@@ -1,0 +1,3 @@
+import type { OnlineMaps } from '@platform/onlineMaps';
+
+export const browserOnlineMaps = (): OnlineMaps => ({});

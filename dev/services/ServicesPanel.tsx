@@ -1,0 +1,10 @@
+import { Choice, Group } from '../panel/controls';
+import { account } from '.';
+
+export function ServicesPanel() {
+  return (
+    <Group title="Account">
+      <Choice knobs={account} name="plan" label="Plan" options={['free', 'plus', 'pro']} />
+    </Group>
+  );
+}

@@ -1,0 +1,1 @@
+export { serveBuild as default } from '../../../dev/serveBuild';
