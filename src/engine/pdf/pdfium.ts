@@ -2,9 +2,8 @@ import { init, type WrappedPdfiumModule } from '@embedpdf/pdfium';
 
 import { UserError } from '@core/errors';
 
+import { blobReader } from './blobReader';
 import { DAMAGED_PDF, type PdfRecipe } from './recipe';
-
-declare const FileReaderSync: new () => { readAsArrayBuffer(blob: Blob): ArrayBuffer };
 
 export interface LoadedPage {
   library: WrappedPdfiumModule;
@@ -35,10 +34,10 @@ export async function loadPage({
   const heap = () => new Uint8Array(memory.buffer);
   library.PDFiumExt_Init();
 
-  const reader = new FileReaderSync();
+  const read = blobReader(file);
   const readBlock = library.pdfium.addFunction(
     (_: number, from: number, to: number, size: number) => {
-      heap().set(new Uint8Array(reader.readAsArrayBuffer(file.slice(from, from + size))), to);
+      read(from, heap().subarray(to, to + size));
       return 1;
     },
     'iiiii',
