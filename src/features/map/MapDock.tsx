@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -5,6 +6,7 @@ import { useStore } from 'zustand';
 import { useApp } from '@features/shell/appContext';
 import { useColours } from '@ui/theme';
 import { column, radius, space } from '@ui/tokens';
+import { useHardwareBack } from '@ui/useHardwareBack';
 
 import { MAP_TOOLS } from './mapTools';
 import { PositionBar } from './PositionBar';
@@ -14,7 +16,10 @@ import { ToolParts } from './ToolParts';
 export function MapDock() {
   const { surface } = useColours();
   const { bottom } = useSafeAreaInsets();
-  const tool = useStore(useApp().mapView, (state) => state.tool);
+  const { mapView } = useApp();
+  const tool = useStore(mapView, (state) => state.tool);
+  const focused = useIsFocused();
+  useHardwareBack(() => mapView.setTool(null), focused && tool !== null);
   const Panel = MAP_TOOLS.find(({ id }) => id === tool)?.Panel;
   return (
     <View style={styles.dock}>
