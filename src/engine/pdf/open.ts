@@ -3,7 +3,7 @@ import { NO_LOCATION } from '@core/engine/job';
 import { UserError } from '@core/errors';
 import { applyTransform, invertTransform } from '@core/georef/transform';
 import type { Frame } from '@core/model/sheet';
-import { Refused } from '@engine/job';
+import { Refused, type InputFile } from '@engine/job';
 import { wasmPart } from '@engine/page/parts';
 import { extentOf, outline } from '@engine/raster/outline';
 import type { OpenRaster, Pixel } from '@engine/raster/source';
@@ -15,6 +15,8 @@ import { WHOLE_PAGE } from './page';
 import { picturesOf } from './picture';
 import type { PdfRecipe } from './recipe';
 
+const NO_SUCH_FRAME = 'This PDF has no such page or inset.';
+
 function describeFrames(frames: PdfFrame[]): Frame[] {
   const labels = labelFrames(frames);
   return frames.flatMap(({ key, neatline, placed }, at) => {
@@ -24,15 +26,28 @@ function describeFrames(frames: PdfFrame[]): Frame[] {
   });
 }
 
-export const openPdf: OpenRaster<PdfRecipe> = async (file, { password = '', crs, frameKey }) => {
+async function openDocument(file: InputFile, password = '') {
   const [pdfium, { bytes, pages }] = await Promise.all([
     wasmPart('pdfium'),
     readPdf(file, password),
   ]);
+  return { pages, source: { pdfium, file: new Blob([bytes]), password } };
+}
+
+/** One whole page, for the user to place. */
+export async function openPdfPage(file: InputFile, pageIndex: number, password?: string) {
+  const { source, pages } = await openDocument(file, password);
+  const page = pages[pageIndex];
+  if (!page) throw new UserError(NO_SUCH_FRAME);
+  return { ...picturesOf(source, page, WHOLE_PAGE), pageCount: pages.length };
+}
+
+export const openPdf: OpenRaster<PdfRecipe> = async (file, { password, crs, frameKey }) => {
+  const { source, pages } = await openDocument(file, password);
   const frames = pages.flatMap((page) => readFrames(page, crs));
   if (!frames.length) throw new Refused({ outcome: 'no-location', message: NO_LOCATION });
   const frame = frames.find(({ key }) => !frameKey || key === frameKey);
-  if (!frame) throw new UserError('This PDF has no such page or inset.');
+  if (!frame) throw new UserError(NO_SUCH_FRAME);
   const { placed, extent } = frame;
   if (!placed) {
     const message =
@@ -42,7 +57,7 @@ export const openPdf: OpenRaster<PdfRecipe> = async (file, { password = '', crs,
 
   // A main map keeps its collar and legend. Around an inset lies a map of somewhere else.
   const window = frame.isInset ? extentOf(frame.neatline) : WHOLE_PAGE;
-  const pictures = picturesOf({ pdfium, file: new Blob([bytes]), password }, frame.page, window);
+  const pictures = picturesOf(source, frame.page, window);
   const { pageWidthPx, pageHeightPx, leftPx, topPx } = pictures.picture.recipe;
   const pixelAt = ([u, v]: XY): Pixel => [u * pageWidthPx - leftPx, v * pageHeightPx - topPx];
   const toFraction = invertTransform(placed.toCrs);
