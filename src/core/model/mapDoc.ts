@@ -18,7 +18,7 @@ export const mapDocSchema = z.object({
   catalogueItemId: z.string().nullable().default(null),
   onlineSource: onlineSourceSchema.nullable().default(null),
   name: z.string(),
-  fileType: z.enum(['pdf', 'geopdf', 'geotiff', 'tiles']),
+  fileType: z.enum(['pdf', 'geopdf', 'geotiff', 'picture', 'tiles']),
   /** The original file. */
   localPath: z.string().nullable().default(null),
   /** The original and its tiles together. */

@@ -3,7 +3,13 @@ import type { MapDoc } from '@core/model/mapDoc';
 import type { Option } from '@ui/choice';
 
 export const SOURCE_NAMES = { import: 'Import', catalogue: 'Catalogue', online: 'Online' };
-export const FILE_TYPE_NAMES = { geotiff: 'GeoTIFF', geopdf: 'PDF', pdf: 'PDF', tiles: null };
+export const FILE_TYPE_NAMES = {
+  geotiff: 'GeoTIFF',
+  geopdf: 'PDF',
+  pdf: 'PDF',
+  picture: 'Picture',
+  tiles: null,
+};
 
 export const ORDER_OPTIONS: Option<MapOrder>[] = [
   { value: 'recent', label: 'Last used' },
