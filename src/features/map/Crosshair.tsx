@@ -12,7 +12,10 @@ export function Crosshair() {
   const { mapView, position } = useApp();
   const following = useStore(mapView, ({ follow }) => follow !== 'off');
   const placed = useStore(position, ({ fix }) => fix !== null);
-  if (following && placed) return null;
+  return following && placed ? null : <CrosshairMark />;
+}
+
+export function CrosshairMark() {
   return (
     <View aria-hidden style={styles.centre}>
       <Svg width={40} height={40}>
