@@ -1,0 +1,90 @@
+import type { Position } from 'geojson';
+
+import { nearestTurn, wrap180 } from '@core/geo/angles';
+import { bboxCentre } from '@core/geo/bbox';
+import type { Bbox, LonLat } from '@core/geo/types';
+import type { Geometry } from '@core/model/feature';
+import type { GeometryType } from '@core/model/layer';
+
+const TYPES: Record<Geometry['type'], GeometryType> = {
+  Point: 'point',
+  MultiPoint: 'point',
+  LineString: 'line',
+  MultiLineString: 'line',
+  Polygon: 'polygon',
+  MultiPolygon: 'polygon',
+};
+
+/** What users call one feature of each type. */
+export const TYPE_NOUNS: Record<GeometryType, string> = {
+  point: 'point',
+  line: 'line',
+  polygon: 'area',
+};
+
+export const geometryTypeOf = ({ type }: Geometry): GeometryType => TYPES[type];
+
+export const lonLatOf = (position: Position): LonLat => [position[0] ?? 0, position[1] ?? 0];
+
+/** Every line and ring. The points of a point geometry come as one path. */
+export function pathsOf(geometry: Geometry): Position[][] {
+  switch (geometry.type) {
+    case 'Point':
+      return [[geometry.coordinates]];
+    case 'MultiPoint':
+    case 'LineString':
+      return [geometry.coordinates];
+    case 'MultiLineString':
+    case 'Polygon':
+      return geometry.coordinates;
+    case 'MultiPolygon':
+      return geometry.coordinates.flat();
+  }
+}
+
+const boxOf = (west: number, south: number, east: number, north: number): Bbox =>
+  east - west >= 360 ? [-180, south, 180, north] : [wrap180(west), south, wrap180(east), north];
+
+/** Each step from one vertex to the next goes the short way round the world. */
+export function bboxOf(geometry: Geometry): Bbox {
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
+  let lon: number | undefined;
+  for (const path of pathsOf(geometry)) {
+    for (let index = 0; index < path.length; index++) {
+      const position = path[index] as LonLat;
+      lon = nearestTurn(position[0], lon ?? position[0]);
+      if (lon < west) west = lon;
+      if (lon > east) east = lon;
+      if (position[1] < south) south = position[1];
+      if (position[1] > north) north = position[1];
+    }
+  }
+  return boxOf(west, south, east, north);
+}
+
+/** The box that holds both, joined across the narrower gap. */
+export function joinBoxes(one: Bbox | null, other: Bbox): Bbox {
+  if (!one) return other;
+  const east = one[2] < one[0] ? one[2] + 360 : one[2];
+  const otherEast = other[2] < other[0] ? other[2] + 360 : other[2];
+  const shift = 360 * Math.round((one[0] + east - other[0] - otherEast) / 720);
+  return boxOf(
+    Math.min(one[0], other[0] + shift),
+    Math.min(one[1], other[1]),
+    Math.max(east, otherEast + shift),
+    Math.max(one[3], other[3]),
+  );
+}
+
+/** One point that stands for the geometry: a middle vertex, or the centre of an area's box. */
+export function anchorOf(geometry: Geometry): LonLat {
+  if (geometryTypeOf(geometry) === 'polygon') return bboxCentre(bboxOf(geometry));
+  const [path = []] = pathsOf(geometry);
+  return lonLatOf(path[path.length >> 1] ?? []);
+}
+
+export const vertexCount = (geometry: Geometry): number =>
+  geometry.type === 'Point' ? 1 : pathsOf(geometry).reduce((sum, path) => sum + path.length, 0);

@@ -1,0 +1,96 @@
+import { UserError } from '@core/errors';
+import type { Edit } from '@core/features/contents';
+import { type Feature, featureSchema } from '@core/model/feature';
+import type { Field } from '@core/model/layer';
+import { touched } from '@core/model/stamps';
+import { forEachPaced } from '@core/pace';
+import type { PhotoFiles } from '@data/field/photoFiles';
+import type { Documents } from '@data/field/vault';
+import type { Account } from '@state/account';
+
+import { photosOnlyIn } from './feed';
+import type { Ledger } from './ledger';
+
+export interface FeatureChange {
+  /** Whole features as they should be. One may name another layer of its type. */
+  update?: readonly Feature[];
+  remove?: readonly string[];
+  schemas?: Readonly<Record<string, Field[]>>;
+}
+
+export type Undo = () => Promise<void>;
+
+/** A feature that would not read back would take its whole page with it, so none is written. */
+export function checked(feature: unknown): Feature {
+  const { data, error } = featureSchema.safeParse(feature);
+  if (data) return data;
+  const name = Object(feature).name || 'A feature';
+  throw new UserError(
+    `${name} cannot be saved: its ${String(error.issues[0]?.path[0])} is not valid.`,
+  );
+}
+
+const BOOKKEEPING = new Set(['updatedAt', 'syncState', 'remoteKey']);
+const essence = (value: unknown) =>
+  JSON.stringify(value, (key, each: unknown) => (BOOKKEEPING.has(key) ? undefined : each));
+const isSame = (one: unknown, other: unknown) => one === other || essence(one) === essence(other);
+
+/** Changes to stored features, with or without their layers' schemas, that can be taken back. */
+export function createChanges({ entitlement }: Account, ledger: Ledger, photoFiles: PhotoFiles) {
+  const lostPhotos = (edits: readonly Edit[]) =>
+    edits.flatMap(({ before, after }) => photosOnlyIn(before, after));
+
+  async function apply(
+    { update = [], remove, schemas = {} }: FeatureChange,
+    documents?: Documents,
+  ) {
+    const features: Feature[] = [];
+    await forEachPaced(update, (each) =>
+      features.push(checked(touched(each, ledger.get(each.id)))),
+    );
+    const layers = Object.entries(schemas).map(([id, schema]) => {
+      const layer = ledger.layer(id);
+      const labelKey = schema.find(({ key }) => key === layer.labelKey)?.key;
+      return touched({ ...layer, schema, labelKey });
+    });
+    const edits = await ledger.write({ layers, features, removedFeatures: remove, documents });
+    await photoFiles.bin(lostPhotos(edits));
+    return edits;
+  }
+
+  /** `describe` runs when no other write can, so what it reads is still so when the change lands. */
+  return (describe: () => FeatureChange | Promise<FeatureChange>, documents?: Documents) =>
+    ledger.inTurn(async (): Promise<Undo> => {
+      const change = await describe();
+      const layerIds = Object.keys(change.schemas ?? {});
+      if (layerIds.length) entitlement.require('schemaEditing');
+      const schemasNow = () =>
+        Object.fromEntries(layerIds.map((id) => [id, ledger.layer(id).schema]));
+      const schemasBefore = schemasNow();
+      const edits = await apply(change, documents);
+      const schemasAfter = schemasNow();
+      // Whatever is saved later fits the new schema, and would lose values under the old one.
+      const listsAfter = layerIds.map(ledger.list);
+
+      const isUntouched = () =>
+        edits.every(({ before, after }) =>
+          isSame(ledger.get((after ?? before)?.id ?? ''), after),
+        ) &&
+        isSame(schemasNow(), schemasAfter) &&
+        layerIds.every((id, layer) =>
+          ledger.list(id).every((feature, index) => isSame(feature, listsAfter[layer]?.[index])),
+        );
+
+      return () =>
+        ledger.inTurn(async () => {
+          if (!isUntouched())
+            throw new UserError('This cannot be undone, because there have been changes since.');
+          await photoFiles.unbin(lostPhotos(edits));
+          await apply({
+            update: edits.flatMap(({ before }) => before ?? []),
+            remove: edits.flatMap(({ before, after }) => (after && !before ? after.id : [])),
+            schemas: schemasBefore,
+          });
+        });
+    });
+}

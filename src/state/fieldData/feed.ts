@@ -1,0 +1,41 @@
+import type { Edit } from '@core/features/contents';
+import type { Feature } from '@core/model/feature';
+import type { Photo } from '@core/model/photo';
+
+export interface FieldChange {
+  kind: 'layer' | 'feature' | 'photo' | 'symbolSet';
+  id: string;
+  removed: boolean;
+}
+
+/** The photos that one version of a feature has and another lacks. */
+export const photosOnlyIn = (
+  one: Pick<Feature, 'photos'> | undefined,
+  other: Pick<Feature, 'photos'> | undefined,
+): Photo[] => one?.photos.filter(({ id }) => !other?.photos.some((each) => each.id === id)) ?? [];
+
+export function changesOf({ before, after }: Edit): FieldChange[] {
+  const photo = (removed: boolean) => (each: Photo) =>
+    ({ kind: 'photo', id: each.id, removed }) as const;
+  const feature = after ?? before;
+  if (!feature) return [];
+  return [
+    { kind: 'feature', id: feature.id, removed: !after },
+    ...photosOnlyIn(after, before).map(photo(false)),
+    ...photosOnlyIn(before, after).map(photo(true)),
+  ];
+}
+
+export function createFeed() {
+  const listeners = new Set<(changes: FieldChange[]) => void>();
+  return {
+    listen(listener: (changes: FieldChange[]) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    tell(describe: () => FieldChange[]): void {
+      const changes = listeners.size ? describe() : [];
+      if (changes.length) listeners.forEach((listener) => listener(changes));
+    },
+  };
+}

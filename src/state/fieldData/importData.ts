@@ -1,0 +1,147 @@
+import type { Feature, NewFeature } from '@core/model/feature';
+import type { Layer, NewLayer } from '@core/model/layer';
+import type { NewPhoto, Photo } from '@core/model/photo';
+import { symbolPath, type SymbolSet, symbolSetSchema } from '@core/model/symbolSet';
+import type { PhotoFiles } from '@data/field/photoFiles';
+import type { Watched } from '@data/field/vault';
+import type { Base } from '@state/base';
+
+import { checked } from './changes';
+import { photosOnlyIn } from './feed';
+import type { Layers } from './layers';
+import type { Ledger } from './ledger';
+import type { SymbolShelf } from './symbolShelf';
+
+/** Ids and times that are given are kept; the rest are filled in. */
+export interface ImportBatch {
+  addLayer(layer: NewLayer): Layer;
+  addFeatures(layerId: string, features: readonly NewFeature[]): void;
+  /** Moves the file in, and gives the photo to put in its feature. */
+  addPhoto(path: string, photo: NewPhoto): Promise<Photo>;
+  addSymbolSet(set: SymbolSet, pathOf: (symbolId: string) => string): Promise<void>;
+}
+
+export interface ImportResult {
+  layers: Layer[];
+  /** Features that are new, that replaced an older copy, and that were here already. */
+  added: number;
+  replaced: number;
+  kept: number;
+}
+
+const isNewer = (arrival: { updatedAt: number }, held?: { updatedAt: number }) =>
+  !held || arrival.updatedAt > held.updatedAt;
+
+/** The newer layer, with any field of the older that a feature of the older would lose. */
+function merge(arrival: Layer, held: Layer | undefined, features: readonly Feature[]): Layer {
+  if (!held) return arrival;
+  const [newer, older] = isNewer(arrival, held) ? [arrival, held] : [held, arrival];
+  const needed = older.schema.filter(
+    ({ key }) =>
+      !newer.schema.some((field) => field.key === key) &&
+      features.some(
+        ({ layerId, attributes }) => layerId === held.id && Object.hasOwn(attributes, key),
+      ),
+  );
+  return needed.length ? { ...newer, schema: [...newer.schema, ...needed] } : newer;
+}
+
+/**
+ * Brings in everything that `feed` adds, or nothing if it throws, the signal aborts or the app is
+ * killed. What is here already under the same id is replaced only by a newer copy.
+ */
+export function createImportData(
+  { platform: { device, files } }: Base,
+  ledger: Ledger,
+  layerStore: Layers,
+  photoFiles: PhotoFiles,
+  symbolShelf: SymbolShelf,
+) {
+  return async (
+    feed: (batch: ImportBatch) => unknown,
+    watched: Watched = {},
+  ): Promise<ImportResult> => {
+    const layers: Layer[] = [];
+    const features: Feature[] = [];
+    const sets: SymbolSet[] = [];
+    /** Files that were moved in and that no stored record names yet. */
+    const loosePhotos = new Map<string, Photo>();
+    const looseSymbols = new Set<string>();
+    const now = Date.now();
+    let hasOwnIds = false;
+
+    const batch: ImportBatch = {
+      addLayer(wanted) {
+        const layer = layerStore.complete(wanted, layers.length);
+        layers.push(layer);
+        return layer;
+      },
+      addFeatures(layerId, more) {
+        for (const feature of more) {
+          const { id, createdAt = now, updatedAt = createdAt } = feature;
+          hasOwnIds ||= id !== undefined;
+          features.push(
+            checked({ ...feature, id: id ?? device.newId(), layerId, createdAt, updatedAt }),
+          );
+        }
+      },
+      async addPhoto(path, wanted) {
+        const { photo, isNew } = await photoFiles.place(path, wanted);
+        if (isNew) loosePhotos.set(photo.id, photo);
+        return photo;
+      },
+      async addSymbolSet(wanted, pathOf) {
+        const set = symbolSetSchema.parse(wanted);
+        if (!isNewer(set, symbolShelf.find(set.id))) return;
+        for (const { id } of set.symbols) {
+          if ((await files.size(symbolPath(id))) !== null) continue;
+          await files.move(pathOf(id), symbolPath(id));
+          looseSymbols.add(id);
+        }
+        sets.push(set);
+      },
+    };
+
+    async function commit(): Promise<ImportResult> {
+      const held = layerStore.getState().layers;
+      const taken = features.filter((feature) => isNewer(feature, ledger.get(feature.id)));
+      const takenIds = new Set(hasOwnIds ? taken.map(({ id }) => id) : []);
+      const merged = layers.map((layer) => {
+        const staying = ledger.list(layer.id).filter(({ id }) => !takenIds.has(id));
+        return merge(layer, held[layer.id], held[layer.id] ? staying.concat(taken) : []);
+      });
+      const edits = await ledger.write(
+        {
+          layers: merged.filter((layer) => layer !== held[layer.id]),
+          features: taken,
+          documents: symbolShelf.documentsOf(sets),
+        },
+        watched,
+      );
+      looseSymbols.clear();
+      // A photo whose file had gone missing is mended even where its feature was kept.
+      for (const { id } of features)
+        ledger.get(id)?.photos.forEach((photo) => loosePhotos.delete(photo.id));
+      await symbolShelf.stored(sets);
+      const replaced = edits.filter(({ before }) => before);
+      await photoFiles.remove(replaced.flatMap(({ before, after }) => photosOnlyIn(before, after)));
+      return {
+        layers: merged,
+        added: edits.length - replaced.length,
+        replaced: replaced.length,
+        kept: features.length - taken.length,
+      };
+    }
+
+    try {
+      await ledger.inTurn(ledger.vault.establish);
+      await feed(batch);
+      if (hasOwnIds) await ledger.loadAll();
+      for (const { id } of layers) await ledger.load(id);
+      return await ledger.inTurn(commit);
+    } finally {
+      await photoFiles.remove([...loosePhotos.values()]);
+      await symbolShelf.removeFiles([...looseSymbols]);
+    }
+  };
+}
