@@ -1,7 +1,7 @@
 import type { Position } from 'geojson';
 
 import { nearestTurn, wrap180 } from '@core/geo/angles';
-import { bboxCentre } from '@core/geo/bbox';
+import { bboxCentre, unwrapBbox } from '@core/geo/bbox';
 import type { Bbox, LonLat } from '@core/geo/types';
 import type { Geometry } from '@core/model/feature';
 import type { GeometryType } from '@core/model/layer';
@@ -88,3 +88,13 @@ export function anchorOf(geometry: Geometry): LonLat {
 
 export const vertexCount = (geometry: Geometry): number =>
   geometry.type === 'Point' ? 1 : pathsOf(geometry).reduce((sum, path) => sum + path.length, 0);
+
+export function boxesOverlap(one: Bbox, other: Bbox): boolean {
+  const [west, south, east, north] = unwrapBbox(one);
+  const [otherWest, otherSouth, otherEast, otherNorth] = unwrapBbox(other);
+  return (
+    south <= otherNorth &&
+    otherSouth <= north &&
+    [-360, 0, 360].some((shift) => west <= otherEast + shift && otherWest + shift <= east)
+  );
+}
