@@ -1,41 +1,24 @@
-import { travel } from '@core/geo/sphere';
-import type { LocationAccess, Positioning } from '@platform/positioning';
+import type { Notifier, Positioning } from '@platform/positioning';
 
-import { createKnobs } from '../browser/knobs';
-import { watchKnob } from '../browser/watchKnob';
-import { PRACTICE_CENTRE } from '../practice/place';
+import { notifications } from './knobs';
+import { browserLocation } from './location';
+import { testReceiver } from './testReceiver';
 
-export const gps = createKnobs('gps', {
-  at: PRACTICE_CENTRE,
-  headingDeg: 30,
-  accuracyM: 5,
-  speedMps: 0,
-  signal: true,
-  access: 'granted' as LocationAccess,
+const allowed = () => notifications.getState().access === 'granted';
+
+const notifier: Notifier = {
+  allowed: async () => allowed(),
+  async requestAccess() {
+    if (notifications.getState().access === 'unasked')
+      notifications.setState({ access: 'granted' });
+  },
+  async notify(title, body) {
+    if (allowed()) notifications.setState(({ shown }) => ({ shown: [...shown, { title, body }] }));
+  },
+};
+
+export const browserPositioning = (): Positioning => ({
+  location: browserLocation(),
+  notifier,
+  bluetooth: testReceiver,
 });
-
-export function browserPositioning(): Positioning {
-  setInterval(() => {
-    const { at, headingDeg, speedMps } = gps.getState();
-    if (speedMps) gps.setState({ at: travel(at, headingDeg, speedMps) });
-  }, 1000);
-  return {
-    location: {
-      access: async () => gps.getState().access,
-      async requestAccess() {
-        if (gps.getState().access === 'unasked') gps.setState({ access: 'granted' });
-        return gps.getState().access;
-      },
-      watchFixes(listener) {
-        const send = () => {
-          const { at, accuracyM, signal } = gps.getState();
-          if (signal) listener({ at, accuracyM, time: Date.now() });
-        };
-        send();
-        const timer = setInterval(send, 1000);
-        return () => clearInterval(timer);
-      },
-      watchHeading: watchKnob(gps, ({ headingDeg }) => headingDeg),
-    },
-  };
-}

@@ -3,14 +3,14 @@ import { useStore } from 'zustand';
 import { useApp } from '@features/shell/appContext';
 import { Text } from '@ui/Text';
 
+import { fixStatus } from './labels';
+
 export function FixStatus() {
-  const status = useStore(useApp().position, ({ access, fix, stale }) => {
-    if (access !== 'granted') return 'Location is off';
-    if (!fix) return 'Looking for GPS…';
-    return stale ? 'No GPS signal' : `±${Math.round(fix.accuracyM ?? 0)} m · Internal GPS`;
-  });
+  const { position } = useApp();
+  const status = useStore(position, fixStatus);
+  const live = useStore(position, ({ fix, stale }) => fix !== null && !stale);
   return (
-    <Text kind="small" tone="onControlMuted">
+    <Text kind={live ? 'small' : 'smallStrong'} tone={live ? 'onControlMuted' : 'onControlAccent'}>
       {status}
     </Text>
   );

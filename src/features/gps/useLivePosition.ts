@@ -3,14 +3,21 @@ import { useCallback } from 'react';
 
 import { useApp } from '@features/shell/appContext';
 
-/** Keeps fixes coming while the screen is in front. With `ask`, the first visit asks for permission. */
-export function useLivePosition({ ask = true } = {}): void {
+interface Needs {
+  /** The first visit asks for permission. */
+  ask?: boolean;
+  /** Runs the compass too. */
+  heading?: boolean;
+}
+
+/** Keeps fixes coming while the screen is in front. */
+export function useLivePosition({ ask = true, heading = ask }: Needs = {}): void {
   const { position, notices } = useApp();
   useFocusEffect(
     useCallback(() => {
       if (ask && position.getState().access === 'unasked')
         void notices.attempt(position.requestAccess);
-      return position.hold();
-    }, [position, notices, ask]),
+      return position.hold({ heading });
+    }, [position, notices, ask, heading]),
   );
 }
