@@ -26,7 +26,7 @@ export function MapScreen() {
   const onPaper = useStore(mapView, ({ mapId }) => mapId !== null);
   const focused = useIsFocused();
   const scheme = useScheme();
-  useLivePosition();
+  useLivePosition({ heading: true });
   useEffect(() => mapView.close, [mapView]);
 
   return (
