@@ -4,8 +4,7 @@ import type { Locale } from '@platform/device';
 
 import { openSaved } from './saved';
 
-export const openSettings = (records: Records, locale: Locale) =>
-  openSaved(records, 'settings', settingsSchema, {
-    theme: 'system',
-    units: locale.measurementSystem === 'us' ? 'imperial' : 'metric',
-  });
+export function openSettings(records: Records, locale: Locale) {
+  const units = locale.measurementSystem === 'us' ? 'imperial' : 'metric';
+  return openSaved(records, 'settings', settingsSchema, settingsSchema.parse({ units }));
+}
