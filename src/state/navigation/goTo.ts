@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import { type Target, targetSchema } from '@core/model/target';
+import type { Base } from '@state/base';
+import { openSaved } from '@state/saved';
+
+const stateSchema = z.object({ target: targetSchema.nullable() });
+
+/** The go-to target, which outlasts a restart on a long walk. */
+export async function openGoTo({ records }: Base) {
+  const { save, ...store } = await openSaved(records, 'goTo', stateSchema, { target: null });
+  return {
+    ...store,
+    start: ({ at: [lon, lat], ...target }: Target) =>
+      save({ target: { ...target, at: [lon, lat] } }),
+    stop: () => save({ target: null }),
+  };
+}
