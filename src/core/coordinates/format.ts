@@ -43,7 +43,7 @@ const fixed = (value: number, decimals: number) =>
 function angles([lon, lat]: XY, { format, fineDigits }: Notation): string {
   const more = fineDigits ? 2 : 0;
   if (format === 'dd') return `${fixed(lat, 5 + more)}, ${fixed(lon, 5 + more)}`;
-  const shape = format === 'dms' ? ([3, 2 + more] as const) : ([2, 3 + more] as const);
+  const shape: [2 | 3, number] = format === 'dms' ? [3, 2 + more] : [2, 3 + more];
   return `${formatAngle(lat, 'lat', ...shape)} ${formatAngle(lon, 'lon', ...shape)}`;
 }
 

@@ -31,7 +31,11 @@ function readPair(text: string): { orders: XY[]; unit?: string } | null {
     PAIR.exec(text) ?? [];
   const [a, b] = [readLength(first), readLength(second)];
   if (a === null || b === null) return null;
-  const [label, nextLabel] = [before ?? after, nextBefore ?? nextAfter];
+  // A letter between the two belongs to the first if the second has one behind it.
+  const [label, nextLabel] = [
+    before ?? after ?? (nextAfter && nextBefore),
+    nextAfter ?? nextBefore,
+  ];
   const orders: XY[] = [];
   if (label !== 'N' && nextLabel !== 'E') orders.push([a, b]);
   if (label !== 'E' && nextLabel !== 'N') orders.push([b, a]);

@@ -21,7 +21,7 @@ const BAND_SLACK_DEG = 0.1;
 const isPolar = (lat: number) => lat < -80 || lat >= 84;
 
 export function bandAt([lon, lat]: LonLat): string {
-  if (!isPolar(lat)) return BANDS.charAt(Math.floor(lat / 8) + 10);
+  if (!isPolar(lat)) return BANDS.charAt(Math.floor(lat) / 8 + 10);
   return (lat < 0 ? 'AB' : 'YZ').charAt(wrap180(lon) < 0 ? 0 : 1);
 }
 

@@ -43,7 +43,9 @@ export function handlesOf(shape: Shape, view: Viewport): Handle[] | null {
     const at = travel(from, bearingDeg(from, to), distanceM(from, to) / 2);
     const [start, point] = [toScreen(view, from), toScreen(view, at)];
     const roomy = 2 * Math.hypot(point[0] - start[0], point[1] - start[1]) >= SHORTEST_SPLIT_PT;
-    return roomy && inView(point) ? [{ kind: 'gap', index, at, point, neighbours: [from, to] }] : [];
+    return roomy && inView(point)
+      ? [{ kind: 'gap', index, at, point, neighbours: [from, to] }]
+      : [];
   });
   return [...gaps, ...corners];
 }

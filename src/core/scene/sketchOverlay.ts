@@ -14,9 +14,11 @@ export type Part = [kind: string, geometry: Geometry];
 
 /** A small source, exact at the closest zoom, whose layers pick their parts by `kind`. */
 export function partsSource(parts: Part[]): Overlay['source'] {
-  const features = parts.map(
-    ([kind, geometry]): Feature => ({ type: 'Feature', properties: { kind }, geometry }),
-  );
+  const features = parts.map(([kind, geometry]): Feature => ({
+    type: 'Feature',
+    properties: { kind },
+    geometry,
+  }));
   return { type: 'geojson', maxzoom: MAX_ZOOM, data: { type: 'FeatureCollection', features } };
 }
 

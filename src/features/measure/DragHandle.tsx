@@ -34,7 +34,12 @@ export function DragHandle({ point: [x, y], view, onTap, onDrag, onDrop }: Props
     .onEnd((_, finished) => finished && onTap());
   return (
     <GestureDetector gesture={Gesture.Race(drag, tap)}>
-      <View aria-hidden collapsable={false} testID="handle" style={[styles.handle, { left, top }]} />
+      <View
+        aria-hidden
+        collapsable={false}
+        testID="handle"
+        style={[styles.handle, { left, top }]}
+      />
     </GestureDetector>
   );
 }
