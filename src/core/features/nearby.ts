@@ -46,7 +46,7 @@ function candidates(features: readonly Feature[], [lon, lat]: LonLat, withinM: n
 }
 
 /** The nearest point is found on a plane laid at `at`, which is exact enough for what is close. */
-function edgeDistanceM(geometry: Geometry, at: LonLat): number {
+export function edgeDistanceM(geometry: Geometry, at: LonLat): number {
   if (geometry.type === 'Point') return distanceM(at, lonLatOf(geometry.coordinates));
   const joined = geometryTypeOf(geometry) !== 'point';
   const squeeze = Math.cos(toRadians(at[1]));

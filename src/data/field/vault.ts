@@ -119,6 +119,13 @@ export async function openVault(records: Records, hadData: () => Promise<boolean
       return value;
     },
 
+    /** Removes one small document with no write, so that it works on a full disk too. */
+    async drop(name: string): Promise<void> {
+      await tidy();
+      await records.remove(versions.get(name)?.keys ?? []);
+      versions.delete(name);
+    },
+
     async commit(documents: Documents, { signal, onProgress }: Watched = {}): Promise<void> {
       await tidy();
       await establish();

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import world from '@assets/generated/world.json';
 import { baseStyle } from '@core/scene/baseStyle';
+import { GLYPHS_FOLDER, glyphsUrl } from '@core/scene/labels';
 import { useApp } from '@features/shell/appContext';
 import { useScheme } from '@ui/theme';
 import { worldInk } from '@ui/tokens';
@@ -13,7 +14,10 @@ import type { createMapStage } from './mapStage';
 export function MapCanvas({ stage }: { stage: ReturnType<typeof createMapStage> }) {
   const { platform, mapView } = useApp();
   const scheme = useScheme();
-  const [style] = useState(() => baseStyle(world as GeoJSON, worldInk[scheme]));
+  const [style] = useState(() => ({
+    ...baseStyle(world as GeoJSON, worldInk[scheme]),
+    glyphs: glyphsUrl(platform.files.uri(GLYPHS_FOLDER)),
+  }));
   const [camera] = useState(mapView.getState().viewport);
   const overlays = useStore(stage.overlays);
   const move = useStore(mapView, (state) => state.move);

@@ -26,14 +26,14 @@ export function changesOf({ before, after }: Edit): FieldChange[] {
   ];
 }
 
-export function createFeed() {
-  const listeners = new Set<(changes: FieldChange[]) => void>();
+export function createFeed<Change = FieldChange>() {
+  const listeners = new Set<(changes: Change[]) => void>();
   return {
-    listen(listener: (changes: FieldChange[]) => void) {
+    listen(listener: (changes: Change[]) => void) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    tell(describe: () => FieldChange[]): void {
+    tell(describe: () => Change[]): void {
       const changes = listeners.size ? describe() : [];
       if (changes.length) listeners.forEach((listener) => listener(changes));
     },

@@ -1,5 +1,5 @@
 import { FIRST_LAYER_NAMES, nextName } from '@core/features/naming';
-import { symbolForLayer, symbolOf } from '@core/features/symbols';
+import { isShape, symbolForLayer, symbolOf } from '@core/features/symbols';
 import { type GeometryType, type Layer, layerSchema, type NewLayer } from '@core/model/layer';
 import { touched } from '@core/model/stamps';
 import { sortBy } from '@core/sortBy';
@@ -12,10 +12,10 @@ import type { Ledger } from './ledger';
 
 export type Layers = ReturnType<typeof createLayers>;
 
-type Look = Partial<Pick<Layer, 'symbol' | 'visible' | 'labelled' | 'labelKey'>>;
+type Look = Pick<NewLayer, 'symbol' | 'visible' | 'labelled' | 'labelKey'>;
 
 export function createLayers(
-  { platform, ownerId }: Base & Account,
+  { platform, ownerId, entitlement }: Base & Account,
   ledger: Ledger,
   photoFiles: PhotoFiles,
 ) {
@@ -37,7 +37,11 @@ export function createLayers(
 
   const update = (id: string, change: Look & { name?: string }) =>
     ledger.inTurn(async () => {
-      await ledger.write({ layers: [touched({ ...ledger.layer(id), ...change })] });
+      const layer = ledger.layer(id);
+      const symbol = { ...layer.symbol, ...change.symbol };
+      if (symbol.shape !== layer.symbol.shape && !isShape(symbol.shape))
+        entitlement.require('customSymbols');
+      await ledger.write({ layers: [touched({ ...layer, ...change, symbol })] });
     });
 
   return {
