@@ -4,7 +4,12 @@ import { account } from '.';
 export function ServicesPanel() {
   return (
     <Group title="Account">
-      <Choice knobs={account} name="plan" label="Plan" options={['free', 'plus', 'pro']} />
+      <Choice
+        knobs={account}
+        name="plan"
+        label="Plan"
+        options={['account', 'free', 'plus', 'pro']}
+      />
     </Group>
   );
 }

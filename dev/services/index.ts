@@ -1,11 +1,16 @@
-import type { Plan } from '@core/plans';
+import { browserLocalPersistence } from 'firebase/auth';
+
 import type { Services } from '@platform/services';
 
 import { createKnobs } from '../browser/knobs';
-import { watchKnob } from '../browser/watchKnob';
+import { emulatedBackEnd } from './emulatedBackEnd';
+import { type PlanKnob, planFromKnob } from './planKnob';
 
-export const account = createKnobs('account', { plan: 'free' as Plan });
+export const account = createKnobs('account', { plan: 'account' as PlanKnob });
 
-export const browserServices = (): Services => ({
-  watchPlan: watchKnob(account, ({ plan }) => plan),
-});
+export function browserServices(): Services {
+  const backEnd = emulatedBackEnd('browser', browserLocalPersistence);
+  // The dev panel and browser tests sign in through this.
+  Object.assign(globalThis, { signIn: backEnd.auth.signInWithPassword });
+  return { backEnd, planSource: planFromKnob(account) };
+}

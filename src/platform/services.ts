@@ -1,7 +1,17 @@
 import type { Plan } from '@core/plans';
 
+import type { AuthClient } from './auth';
 import type { Watch } from './device';
 
+export interface BackEnd {
+  auth: AuthClient;
+  /** The address that the functions' names are added to. */
+  functionsUrl: string;
+}
+
 export interface Services {
-  watchPlan: Watch<Plan>;
+  /** Null in a build with no Firebase project. */
+  backEnd: BackEnd | null;
+  /** Where the app takes the plan from, given the plan of the signed-in account. */
+  planSource(accountPlan: Watch<Plan>): Watch<Plan>;
 }

@@ -1,19 +1,19 @@
-import { createStore } from 'zustand/vanilla';
-
-import { type Plan, type ProTool, requireProTool } from '@core/plans';
+import { createApi } from '@data/api/client';
 import type { Base } from '@state/base';
+
+import { createEntitlement } from './entitlement';
+import { openSession } from './session';
 
 export type Account = Awaited<ReturnType<typeof openAccount>>;
 
-export async function openAccount({ platform }: Base) {
-  const store = createStore<{ plan: Plan }>(() => ({ plan: 'free' }));
-  platform.watchPlan((plan) => store.setState({ plan }));
+export async function openAccount(base: Base) {
+  const api = createApi(base.platform.backEnd, () => base.connection.getState().online);
+  const session = await openSession(base, api);
   return {
-    entitlement: {
-      ...store,
-      require: (tool: ProTool) => requireProTool(store.getState().plan, tool),
-    },
+    api,
+    session,
+    entitlement: createEntitlement(base, session),
     /** Whose new records are: null while signed out. */
-    ownerId: (): string | null => null,
+    ownerId: (): string | null => session.getState().user?.id ?? null,
   };
 }

@@ -1,13 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Plan } from '@core/plans';
+import type { BackEnd } from '@platform/services';
 
-import { watchKnob } from '../../../dev/browser/watchKnob';
+import { type PlanKnob, planFromKnob } from '../../../dev/services/planKnob';
 
 export function testServices() {
-  const account = createStore<{ plan: Plan }>(() => ({ plan: 'free' }));
+  const knobs = createStore<{ plan: PlanKnob }>(() => ({ plan: 'account' }));
   return {
-    watchPlan: watchKnob(account, ({ plan }) => plan),
-    setPlan: (plan: Plan) => account.setState({ plan }),
+    backEnd: null as BackEnd | null,
+    planSource: planFromKnob(knobs),
+    setPlan: (plan: Plan) => knobs.setState({ plan }),
   };
 }

@@ -1,8 +1,8 @@
 import type { Services } from '@platform/services';
 
+import { connectFirebase } from './firebase';
+
 export const nativeServices = (): Services => ({
-  watchPlan(listener) {
-    listener('free');
-    return () => {};
-  },
+  backEnd: connectFirebase(),
+  planSource: (accountPlan) => accountPlan,
 });

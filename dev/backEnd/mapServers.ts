@@ -1,0 +1,5 @@
+import type { Stop } from './listen';
+
+export async function startMapServers(): Promise<Stop> {
+  return () => {};
+}

@@ -1,0 +1,4 @@
+import { createFunctions } from './functions';
+import { productionServer, SECRETS } from './production';
+
+export const { account, maps, backup } = createFunctions(productionServer, SECRETS);

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+
+import { type Auth, FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+
+import type { grantSourceSchema, UseType } from '@core/api/account';
+import type { Plan } from '@core/plans';
+
+import { wonRace } from '../race';
+
+/** One reason that a user holds a plan or an item. Losing one never touches another. */
+export interface Grant {
+  source: z.infer<typeof grantSourceSchema>;
+  plan: Plan | null;
+  itemId: string | null;
+  expiresAt: number | null;
+}
+
+/** `users/{uid}`. The plan is not stored: it follows from the grants and the time. */
+export interface UserDocument {
+  email: string;
+  useType: UseType | null;
+  buyerId: string;
+  createdAt: number;
+  grants: Record<string, Grant>;
+}
+
+export const usersIn = (db: Firestore) =>
+  db.collection('users') as CollectionReference<UserDocument>;
+
+/** Reads a user's document, which is made the first time. */
+export async function ensureUser(
+  db: Firestore,
+  { id, email }: { id: string; email: string },
+): Promise<UserDocument> {
+  const document = usersIn(db).doc(id);
+  const stored = (await document.get()).data();
+  if (stored) return stored;
+  const fresh = { email, useType: null, buyerId: randomUUID(), createdAt: Date.now(), grants: {} };
+  return (await wonRace(document.create(fresh))) ? fresh : ensureUser(db, { id, email });
+}
+
+export const findAccount = (auth: Auth, email: string): Promise<UserRecord | null> =>
+  auth.getUserByEmail(email).catch((error: unknown) => {
+    if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') return null;
+    throw error;
+  });

@@ -1,0 +1,4 @@
+import { productionServer } from '../../functions/src/production';
+import { runBackOffice } from './program';
+
+void runBackOffice(productionServer);

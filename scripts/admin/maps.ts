@@ -1,0 +1,5 @@
+import type { Command } from 'commander';
+
+import type { Server } from '../../functions/src/server';
+
+export function addMapCommands(_program: Command, _connect: () => Server): void {}
