@@ -29,7 +29,7 @@ export const test = base.extend<{ backEnd: ReturnType<typeof backEndFor> }>({
   backEnd: [
     async ({ page }, run) => {
       const reply = await fetch(process.env.BACK_END_STARTER!);
-      if (!reply.ok) throw new Error(await reply.text());
+      if (!reply.ok) throw new Error('The back end did not start: see the output above.');
       await run(backEndFor(page));
     },
     { timeout: 280_000 },
