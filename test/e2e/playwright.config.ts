@@ -4,7 +4,7 @@ import { originOf } from '../../dev/ports';
 import { chromiumPath } from '../../scripts/chromium';
 
 export default defineConfig({
-  globalSetup: './support/globalSetup.ts',
+  globalSetup: ['./support/globalSetup.ts', './support/backEndSetup.ts'],
   outputDir: '../../test-results/e2e',
   fullyParallel: true,
   workers: Number(process.env.TEST_WORKERS ?? 2),
