@@ -11,7 +11,7 @@ interface Needs {
 }
 
 /** Keeps fixes coming while the screen is in front. */
-export function useLivePosition({ ask = true, heading = ask }: Needs = {}): void {
+export function useLivePosition({ ask = true, heading = false }: Needs = {}): void {
   const { position, notices } = useApp();
   useFocusEffect(
     useCallback(() => {

@@ -110,6 +110,8 @@ export async function openLivePosition(base: Base, settings: GpsSettings, receiv
     requestAccess: () => location.requestAccess().then(readPermit),
     requestBackground: () => location.requestBackground().then(readPermit),
 
+    isOnScreen: () => foreground,
+
     /** When a fix was taken, by the phone's clock. */
     takenAt: (fix: Fix) => clock.toPhoneTime(fix.time),
 
