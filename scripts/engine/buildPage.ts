@@ -5,6 +5,8 @@ import { gzip } from 'node:zlib';
 
 import { build } from 'esbuild';
 
+import { compileKernels } from './compileKernels';
+
 /** The oldest WebViews with WebAssembly SIMD and OffscreenCanvas. */
 const TARGETS = ['safari16.4', 'chrome97'];
 
@@ -34,11 +36,13 @@ const inertBlock = (id: string, text: string) =>
 
 /** The engine as one page that needs no network, and the project's files that it was made from. */
 export async function buildPage(root: string): Promise<{ html: string; inputs: string[] }> {
-  const [page, worker] = await Promise.all([
+  const [page, worker, kernels] = await Promise.all([
     bundle(root, 'src/engine/page/main.ts'),
     bundle(root, 'src/engine/tiles/worker.ts'),
+    compileKernels(),
   ]);
   const wasm = {
+    kernels: kernels.wasm,
     pdfium: await readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm')),
     sqlite: await readFile(require.resolve('sql.js/dist/sql-wasm-browser.wasm')),
   };
@@ -61,6 +65,6 @@ export async function buildPage(root: string): Promise<{ html: string; inputs: s
     inertBlock('worker', worker.code),
     `<script>${page.code}</script>`,
   ].join('\n');
-  const inputs = [...page.inputs, ...worker.inputs];
+  const inputs = [...page.inputs, ...worker.inputs, ...kernels.inputs];
   return { html, inputs: [...inputs, 'scripts/engine/buildPage.ts', 'package-lock.json'] };
 }

@@ -1,0 +1,11 @@
+import type { Bytes } from './job';
+
+export function joinBytes(parts: ArrayLike<number>[]): Bytes {
+  const joined = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  let at = 0;
+  for (const part of parts) {
+    joined.set(part, at);
+    at += part.length;
+  }
+  return joined;
+}

@@ -1,0 +1,64 @@
+/** The functions of ./assembly, where each is described. Every argument is an address or a count. */
+interface Exports {
+  memory: WebAssembly.Memory;
+  warp(
+    tile: number,
+    size: number,
+    mesh: number,
+    cells: number,
+    rows: number,
+    width: number,
+    height: number,
+  ): void;
+  halve(tile: number, size: number, out: number): void;
+  coverage(tile: number, size: number): number;
+  encodeScan(
+    pixels: number,
+    width: number,
+    height: number,
+    tables: number,
+    work: number,
+    out: number,
+  ): number;
+  decodeLzw(
+    input: number,
+    length: number,
+    bit: number,
+    output: number,
+    wanted: number,
+    result: number,
+  ): void;
+}
+
+export interface Kernels<Area extends string> {
+  run: Exports;
+  /** Views of the kernels' memory; a view's `byteOffset` is its address. */
+  areas: Record<Area, Uint8Array<ArrayBuffer>>;
+}
+
+const WASM_PAGE_BYTES = 65536;
+/** Vector loads and stores reach a little past the end of an area. */
+const SLACK_BYTES = 64;
+
+/** An instance whose memory is laid out once, so that views of it stay valid. */
+export async function createKernels<Area extends string>(
+  module: WebAssembly.Module,
+  areaBytes: Record<Area, number>,
+): Promise<Kernels<Area>> {
+  const run = (await WebAssembly.instantiate(module)).exports as unknown as Exports;
+  const start = run.memory.buffer.byteLength;
+  let end = start;
+  const places = Object.entries<number>(areaBytes).map(([name, bytes]) => {
+    const at = end;
+    end += (Math.ceil(bytes / SLACK_BYTES) + 1) * SLACK_BYTES;
+    return { name, at, bytes };
+  });
+  run.memory.grow(Math.ceil((end - start) / WASM_PAGE_BYTES));
+  const { buffer } = run.memory;
+  const areas = places.map(({ name, at, bytes }) => [name, new Uint8Array(buffer, at, bytes)]);
+  return { run, areas: Object.fromEntries(areas) as Kernels<Area>['areas'] };
+}
+
+/** The same bytes as 32-bit words, such as whole pixels. */
+export const wordsOf = (bytes: Uint8Array): Int32Array =>
+  new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);

@@ -1,0 +1,137 @@
+import type { Bytes, InputFile } from '@engine/job';
+
+import { blockFetcher } from './blocks';
+import { codecOf } from './codecs';
+import type { Line } from './colour';
+import { blame, damaged } from './errors';
+import { bandsInBlock, blocksAcross, blocksDown, type TiffImage } from './image';
+import { toNumbers, viewOf } from './numbers';
+
+export interface Access {
+  readRanges: InputFile['readRanges'];
+  kernels: WebAssembly.Module;
+  /** Promises that only the first row of any block will be read. */
+  glance?: boolean;
+}
+
+/** How far one block has been unpacked. */
+interface Cursor {
+  block: number;
+  pieces: AsyncGenerator<Uint8Array>;
+  piece: Uint8Array;
+  /** Where `piece` starts among the block's unpacked bytes. */
+  at: number;
+}
+
+/** The rows that one read wants from one row of blocks. */
+interface Wanted {
+  blockRow: number;
+  /** Within the block, and the place of the first among the rows read. */
+  rows: number[];
+  place: number;
+}
+
+/** Reads chosen bands of chosen rows. Going downwards, it unpacks each block once. */
+export async function openSamples(image: TiffImage, bands: number[], access: Access) {
+  const codec = codecOf(image);
+  const { decode, bands: step = bandsInBlock(image) } = await codec.open(image, access.kernels);
+  const glance = !!access.glance && codec.reads !== 'whole';
+  const blocks = blockFetcher(image, access.readRanges, glance);
+  const across = blocksAcross(image);
+  const runBytes = Math.ceil((image.blockWidth * step * image.bits) / 8);
+  const rowBytes = runBytes * across;
+
+  const planes = (image.planar ? bands : [0]).map((band) => ({ band, bytes: new Uint8Array() }));
+  const columns = planes.flatMap((plane) =>
+    Array.from({ length: across }, (_, x) => ({
+      plane,
+      x,
+      blockAt: (blockRow: number) => (plane.band * blocksDown(image) + blockRow) * across + x,
+      cursor: null as Cursor | null,
+    })),
+  );
+  type Column = (typeof columns)[number];
+
+  // A block that was never written holds no data.
+  const emptyRun = new Uint8Array(runBytes);
+  viewOf(image, emptyRun)?.fill(image.noData ?? 0);
+
+  function byBlockRow(rows: number[]): Wanted[] {
+    const groups: Wanted[] = [];
+    rows.forEach((row, place) => {
+      const blockRow = Math.floor(row / image.blockRows);
+      if (groups.at(-1)?.blockRow !== blockRow) groups.push({ blockRow, rows: [], place });
+      groups.at(-1)!.rows.push(row % image.blockRows);
+    });
+    return groups;
+  }
+
+  const needsOpening = ({ cursor, blockAt }: Column, { blockRow, rows }: Wanted) =>
+    image.lengths[blockAt(blockRow)]! > 0 &&
+    (cursor?.block !== blockAt(blockRow) || cursor.at > rows[0]! * runBytes);
+
+  function fetch(groups: Wanted[]): void {
+    blocks.fetch(
+      groups.flatMap((wanted) =>
+        columns.filter((it) => needsOpening(it, wanted)).map((it) => it.blockAt(wanted.blockRow)),
+      ),
+    );
+  }
+
+  async function copyColumn(column: Column, groups: Wanted[], empty: Bytes[]): Promise<void> {
+    const { bytes } = column.plane;
+    for (const wanted of groups) {
+      const block = column.blockAt(wanted.blockRow);
+      if (needsOpening(column, wanted)) {
+        const pieces = decode(await blocks.take(block));
+        column.cursor = { block, pieces, piece: emptyRun.subarray(0, 0), at: 0 };
+      }
+      const { cursor } = column;
+      let out = wanted.place * rowBytes + column.x * runBytes;
+      for (const row of wanted.rows) {
+        if (cursor?.block !== block) empty.push(bytes.subarray(out, out + runBytes));
+        for (let done = 0; cursor?.block === block;) {
+          const from = row * runBytes + done - cursor.at;
+          const part = cursor.piece.subarray(from, from + runBytes - done);
+          bytes.set(part, out + done);
+          done += part.length;
+          if (done === runBytes) break;
+          const next = await cursor.pieces.next();
+          if (next.done) throw damaged('picture');
+          cursor.at += cursor.piece.length;
+          cursor.piece = next.value;
+        }
+        out += rowBytes;
+      }
+    }
+  }
+
+  return {
+    rowBytes: rowBytes * planes.length,
+
+    /** Gives the bands of the nth of `rows`, until the next read. `ahead` is fetched meanwhile. */
+    async read(rows: number[], ahead: number[] = []): Promise<(place: number) => Line[]> {
+      const groups = byBlockRow(rows);
+      fetch(groups);
+      fetch(byBlockRow(ahead));
+      const length = rows.length * rowBytes;
+      for (const plane of planes)
+        if (plane.bytes.length < length) plane.bytes = new Uint8Array(length);
+      const empty: Bytes[] = [];
+      await Promise.all(columns.map((it) => copyColumn(it, groups, empty))).catch(blame('picture'));
+
+      for (const run of empty) run.fill(0);
+      const predictor = codec.predicted ? image.predictor : 1;
+      const values = planes.map(({ bytes }) =>
+        toNumbers(image, predictor, bytes.subarray(0, length), step),
+      );
+      for (const run of empty) run.set(emptyRun);
+      const stride = image.blockWidth * across * step;
+      return (place) =>
+        bands.map((band, index) => {
+          const [plane, first] = image.planar ? [index, 0] : [0, band];
+          return { values: values[plane]!.subarray(place * stride + first), step };
+        });
+    },
+  };
+}
