@@ -12,6 +12,9 @@ export interface Unit {
   size: number;
 }
 
+/** Stands in a figure's place until there is one. */
+export const UNKNOWN: Quantity = { value: '–', unit: '' };
+
 export const asText = ({ value, unit }: Quantity): string => `${value} ${unit}`;
 
 /** To three figures, or to the whole unit where that is finer. */

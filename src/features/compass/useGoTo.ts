@@ -1,4 +1,4 @@
-import { bboxBetween } from '@core/measure/leg';
+import { bboxOf } from '@core/features/geometry';
 import type { Target } from '@core/model/target';
 import { useGoToMap } from '@features/map/useGoToMap';
 import { useApp } from '@features/shell/appContext';
@@ -13,6 +13,7 @@ export function useGoTo(): (target: Target) => void {
     notices.attempt(async () => {
       await goTo.start(target);
       const here = position.getState().fix?.at ?? target.at;
-      goToMap({ show: bboxBetween(here, target.at), tool: GO_TO_TOOL });
+      const show = bboxOf({ type: 'MultiPoint', coordinates: [here, target.at] });
+      goToMap({ show, tool: GO_TO_TOOL });
     });
 }

@@ -4,6 +4,8 @@ import { type Target, targetSchema } from '@core/model/target';
 import type { Base } from '@state/base';
 import { openSaved } from '@state/saved';
 
+export type GoTo = Awaited<ReturnType<typeof openGoTo>>;
+
 const stateSchema = z.object({ target: targetSchema.nullable() });
 
 /** The go-to target, which outlasts a restart on a long walk. */

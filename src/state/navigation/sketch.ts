@@ -26,8 +26,9 @@ export function createSketch() {
 
   function change(next: Partial<Shape>): void {
     const { vertices, closed, past } = store.getState();
-    const kept = [...past, { vertices, closed }].slice(-MOST_UNDONE);
-    store.setState({ ...next, selected: null, past: kept });
+    // The first is always kept, so an empty past means that nothing has changed.
+    const kept = past.filter((_, index) => index !== 1 || past.length < MOST_UNDONE);
+    store.setState({ ...next, selected: null, past: [...kept, { vertices, closed }] });
   }
 
   function splice(index: number, removed: number, ...added: LonLat[]): void {
@@ -53,6 +54,7 @@ export function createSketch() {
     remove: (index: number) => splice(index, 1),
     select: (selected: number | null) => store.setState({ selected }),
     setClosed: (closed: boolean) => change({ closed }),
+    clear: () => change({ vertices: [], closed: false }),
     undo(): void {
       const { past } = store.getState();
       store.setState({ ...past.at(-1), selected: null, past: past.slice(0, -1) });

@@ -1,0 +1,16 @@
+import { crossesItself } from '@core/geo/crossing';
+import { lineLengthM, ringAreaM2 } from '@core/geo/measure';
+
+import { isArea, outlineOf, type Shape } from './shape';
+
+/** A length needs two points. An area needs three, and sides that do not cross. */
+export function measureShape(shape: Shape) {
+  const crossed = isArea(shape) && crossesItself(shape.vertices);
+  return {
+    crossed,
+    lengthM: shape.vertices.length >= 2 ? lineLengthM(outlineOf(shape)) : null,
+    areaM2: isArea(shape) && !crossed ? ringAreaM2(shape.vertices) : null,
+  };
+}
+
+export const CROSSED = 'The sides cross. Move or undo a point to get an area.';
