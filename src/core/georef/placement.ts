@@ -5,9 +5,14 @@ import { distanceM } from '@core/geo/sphere';
 import type { Placement } from '@core/model/placement';
 
 import { centroid, fitAffine, fitPerspective, fitSimilarity, type Pair } from './fit';
-import { applyTransform, stretchAt, type Transform } from './transform';
+import { applyTransform, invertTransform, stretchAt, type Transform } from './transform';
 
-export interface PlacementFit {
+interface PictureSize {
+  widthPx: number;
+  heightPx: number;
+}
+
+interface PlacementFit {
   kind: keyof typeof FITS;
   crs: Crs;
   /** From the picture's pixels to `crs`. */
@@ -80,7 +85,7 @@ function shapeProblem(transform: Transform, middle: XY, corners: XY[]): string |
 /** Fits a picture to the ground in the UTM zone of its points, or says why they cannot place it. */
 export function fitPlacement(
   { points, photograph }: Placement,
-  { widthPx, heightPx }: { widthPx: number; heightPx: number },
+  { widthPx, heightPx }: PictureSize,
 ): PlacementFit | { problem: string } {
   const [first, second] = points;
   if (!first || !second) return { problem: PROBLEMS.tooFew };
@@ -110,4 +115,15 @@ export function fitPlacement(
     distanceM(at, toLonLat(applyTransform(transform, toPixel(spot)))),
   );
   return { kind, crs, transform, residualsM: pairs.length > FITS[kind].needs ? residualsM : null };
+}
+
+/** The spot of the picture that shows a position; null where the picture does not reach. */
+export function spotOf(
+  { crs, transform }: PlacementFit,
+  { widthPx, heightPx }: PictureSize,
+  at: LonLat,
+): XY | null {
+  const [x, y] = invertTransform(transform)(createProjection(crs).fromLonLat(at));
+  const spot: XY = [x / widthPx, y / heightPx];
+  return spot.every((share) => share >= 0 && share <= 1) ? spot : null;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { onlineSourceSchema } from './onlineSource';
+import { placementSchema } from './placement';
 import { frameSchema, pyramidSchema, sheetSchema } from './sheet';
 
 /** One frame of a map, with the tiles that were made of it. */
@@ -23,11 +24,17 @@ export const mapDocSchema = z.object({
   localPath: z.string().nullable().default(null),
   /** The original and its tiles together. */
   sizeBytes: z.number().default(0),
-  state: z.enum(['queued', 'downloading', 'processing', 'ready', 'failed']),
+  /** An `unplaced` picture waits for the user to finish its control points. */
+  state: z.enum(['unplaced', 'queued', 'downloading', 'processing', 'ready', 'failed']),
   error: z.string().nullable().default(null),
   countsTowardQuota: z.boolean().default(false),
   /** The coordinate system that the user named for a file that does not say. */
   chosenCrs: z.string().nullable().default(null),
+  /** The points by which the user placed it, and those being worked on. */
+  placement: placementSchema.nullable().default(null),
+  draftPlacement: placementSchema.nullable().default(null),
+  /** The file that last replaced the first one. */
+  edition: z.object({ fileName: z.string(), addedAt: z.number() }).nullable().default(null),
   frames: z.array(frameSchema).default([]),
   /** The frames that have tiles; the first is the one shown. */
   tiled: z.array(tiledFrameSchema).default([]),

@@ -25,8 +25,8 @@ function useOpenWhenShowable(): void {
 
 /** An import goes on across screens, so what it has to ask or say is mounted above them all. */
 export function ImportPrompts() {
-  const { imports, tiling, platform } = useApp();
-  const question = useStore(tiling, ({ questions }) => questions[0]);
+  const { imports, mapQuestions, platform } = useApp();
+  const question = useStore(mapQuestions, ({ open }) => open[0]);
   const problems = useStore(imports, (state) => state.problems);
   useOpenWhenShowable();
   useEffect(

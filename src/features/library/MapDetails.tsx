@@ -21,6 +21,7 @@ export function MapDetails({ map, onClose }: { map: MapDoc; onClose: () => void 
           ['Source', SOURCE_NAMES[map.source]],
           ['Credit', map.onlineSource?.attribution],
           ['File', FILE_TYPE_NAMES[map.fileType]],
+          ['Placed', map.placement && `By you, with ${map.placement.points.length} points`],
           ['Coordinate system', sheet?.crs.name],
           ['Code', sheet?.crs.code],
           ['Datum', sheet?.crs.datum],
@@ -39,6 +40,8 @@ export function MapDetails({ map, onClose }: { map: MapDoc; onClose: () => void 
           ['Pages and insets', map.frames.length > 1 ? String(map.frames.length) : null],
           ['Size on this phone', map.localPath && prettyBytes(map.sizeBytes)],
           ['Added', dayjs(map.addedAt).format('D MMMM YYYY')],
+          ['Edition', map.edition?.fileName],
+          ['Edition added', map.edition && dayjs(map.edition.addedAt).format('D MMMM YYYY, HH:mm')],
         ]}
       />
     </Sheet>

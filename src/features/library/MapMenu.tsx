@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { MapDoc } from '@core/model/mapDoc';
+import { useOpenPlacing } from '@features/placing/useOpenPlacing';
 import { useApp } from '@features/shell/appContext';
 import { ConfirmSheet } from '@ui/ConfirmSheet';
 import { MenuSheet } from '@ui/MenuSheet';
@@ -9,7 +10,8 @@ import { PromptSheet } from '@ui/PromptSheet';
 import { MapDetails } from './MapDetails';
 
 export function MapMenu({ map, onClose }: { map: MapDoc; onClose: () => void }) {
-  const { library } = useApp();
+  const { library, imports, notices } = useApp();
+  const openPlacing = useOpenPlacing();
   const [step, setStep] = useState<'menu' | 'details' | 'rename' | 'delete'>('menu');
 
   switch (step) {
@@ -54,6 +56,18 @@ export function MapMenu({ map, onClose }: { map: MapDoc; onClose: () => void }) 
               stay: true,
               onPress: () => setStep('rename'),
             },
+            map.placement !== null && {
+              icon: 'map-marker-plus-outline',
+              title: 'Correct its points',
+              onPress: () => openPlacing(map.id),
+            },
+            map.source === 'import' &&
+              map.state === 'ready' && {
+                icon: 'file-replace-outline',
+                title: 'New edition',
+                detail: 'Swap the file. Features and geofences stay.',
+                onPress: () => notices.attempt(() => imports.pickEdition(map.id)),
+              },
             {
               icon: 'trash-can-outline',
               title: 'Delete',

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import type { MapDoc } from '@core/model/mapDoc';
 import { useGoToMap } from '@features/map/useGoToMap';
+import { useOpenPlacing } from '@features/placing/useOpenPlacing';
 import { useApp } from '@features/shell/appContext';
 import type { Progress } from '@state/maps/library';
 import { Button } from '@ui/Button';
@@ -35,14 +36,18 @@ function describe(map: MapDoc, progress: Progress | undefined, online: boolean):
 export function MapRow({ map, onMenu }: { map: MapDoc; onMenu: (id: string) => void }) {
   const { library, imports, downloads, connection, notices, platform } = useApp();
   const goToMap = useGoToMap();
+  const openPlacing = useOpenPlacing();
   const progress = useStore(library, (state) => state.progress[map.id]);
   const online = useStore(connection, (state) => state.online);
   const { id, name, source, state } = map;
   const thumbnailPath = map.tiled[0]?.thumbnailPath;
   const failed = state === 'failed' && !progress;
   const { retry } = source === 'catalogue' ? downloads : imports;
-  // A map that was never ready has nothing to go back to.
-  const cancel = state === 'ready' ? library.stopWork : library.remove;
+  const unplaced = state === 'unplaced';
+  const showable = state === 'ready' || progress?.preview;
+  const open = showable ? () => goToMap({ mapId: id }) : undefined;
+  // A first import or download has nothing to go back to.
+  const cancel = state === 'ready' || unplaced ? library.stopWork : library.remove;
 
   const controls = progress ? (
     <IconButton
@@ -62,7 +67,10 @@ export function MapRow({ map, onMenu }: { map: MapDoc; onMenu: (id: string) => v
   return (
     <ListRow
       title={name}
-      detail={[SOURCE_NAMES[source], ...describe(map, progress, online)]
+      detail={[
+        map.placement ? 'Placed by you' : SOURCE_NAMES[source],
+        ...describe(map, progress, online),
+      ]
         .filter(Boolean)
         .join(' · ')}
       leading={
@@ -71,7 +79,7 @@ export function MapRow({ map, onMenu }: { map: MapDoc; onMenu: (id: string) => v
         </Thumb>
       }
       controls={controls}
-      onPress={state === 'ready' || progress?.preview ? () => goToMap({ mapId: id }) : undefined}
+      onPress={unplaced ? () => openPlacing(id) : open}
     >
       {progress ? (
         <View style={{ paddingTop: space.xs }}>
@@ -83,6 +91,10 @@ export function MapRow({ map, onMenu }: { map: MapDoc; onMenu: (id: string) => v
           <Text kind="small" tone="danger">
             {map.error}
           </Text>
+        </Text>
+      ) : unplaced ? (
+        <Text kind="smallStrong" tone="accent">
+          Not placed yet. Tap to go on.
         </Text>
       ) : (
         <Whereabouts map={map} />

@@ -3,7 +3,8 @@ import { createStore } from 'zustand/vanilla';
 
 import { NO_LOCATION } from '@core/engine/job';
 import { messageOf, UserError } from '@core/errors';
-import { type MapFormat, SNIFF_BYTES, sniffMapFormat } from '@core/files/sniff';
+import { SNIFF_BYTES, sniffMapFormat } from '@core/files/sniff';
+import type { NewMap } from '@core/model/mapDoc';
 import { PlanError, requireImportSlot } from '@core/plans';
 import { nameFromFile } from '@core/text/names';
 import { originalPath } from '@data/maps/mapShelf';
@@ -15,13 +16,17 @@ import type { Base } from '@state/base';
 import type { Exchange } from '@state/exchange';
 
 import type { Maps } from '.';
-import { FileRefused } from './tiling';
+import { FileRefused } from './questions';
 
 /** A file that did not come in, and why. */
 export interface Problem {
   fileName: string;
   message: string;
   needsPlan: boolean;
+  /** What was not lost. */
+  comfort?: string;
+  /** The path of a file with no location data, which the user may place by hand. */
+  placeable?: string;
 }
 
 interface State {
@@ -34,18 +39,20 @@ interface State {
 
 /** Takes in whatever the user picks or another app hands over. */
 export function createImports(stores: Base & Account & Maps & Exchange) {
-  const { platform, engine, entitlement, library, tiling, dataImport } = stores;
+  const { platform, engine, entitlement, library, tiling, dataImport, notices } = stores;
   const { files, device } = platform;
   const store = createStore<State>(() => ({ copying: [], problems: [], awaited: null }));
   // One at a time, so that each file sees the space and the quota that the last one left.
   const inTurn = pLimit(1);
 
-  function report(fileName: string, error: unknown): void {
+  const scratchPath = () => `${SCRATCH}/import/${device.newId()}`;
+
+  function report(fileName: string, error: unknown, more?: Partial<Problem>): void {
     const problem = { fileName, message: messageOf(error), needsPlan: error instanceof PlanError };
-    store.setState(({ problems }) => ({ problems: [...problems, problem] }));
+    store.setState(({ problems }) => ({ problems: [...problems, { ...problem, ...more }] }));
   }
 
-  async function copyIn(file: OutsideFile, path: string): Promise<number> {
+  async function copyIn(file: OutsideFile, path: string): Promise<void> {
     try {
       if (file.sizeBytes !== null) await requireRoomFor(files, file.sizeBytes);
       await files.copyIn(file.uri, path);
@@ -53,34 +60,34 @@ export function createImports(stores: Base & Account & Maps & Exchange) {
       if (!sizeBytes) throw new UserError('This file is empty. Download or copy it again.');
       // The copy has taken the first half of the room.
       if (file.sizeBytes === null) await requireRoomFor(files, sizeBytes / 2);
-      return sizeBytes;
     } finally {
       store.setState(({ copying }) => ({ copying: copying.filter((each) => each !== file) }));
     }
   }
 
+  const formatOf = async (path: string) => sniffMapFormat(await files.read(path, 0, SNIFF_BYTES));
+
+  /** Moves a file into the library, if the plan has a slot for it. */
   async function shelve(
     fileName: string,
     path: string,
-    format: MapFormat,
-    sizeBytes: number,
-  ): Promise<string> {
-    if (format === 'jpeg' || format === 'png')
-      throw new FileRefused({ outcome: 'no-location', message: NO_LOCATION });
-    const held = Object.values(library.getState().maps).filter((map) => map.countsTowardQuota);
+    map: Pick<NewMap, 'fileType' | 'state' | 'draftPlacement'>,
+  ) {
+    const held = Object.values(library.getState().maps).filter((each) => each.countsTowardQuota);
     requireImportSlot(entitlement.getState().plan, held.length);
     const id = device.newId();
     const localPath = originalPath(id);
+    const sizeBytes = (await files.size(path)) ?? 0;
     await files.move(path, localPath);
     try {
+      const name = nameFromFile(fileName);
       await library.add({
+        ...map,
         id,
         source: 'import',
-        name: nameFromFile(fileName),
-        fileType: format === 'pdf' ? 'geopdf' : 'geotiff',
+        name,
         localPath,
         sizeBytes,
-        state: 'queued',
         countsTowardQuota: true,
       });
     } catch (error) {
@@ -90,27 +97,59 @@ export function createImports(stores: Base & Account & Maps & Exchange) {
     return id;
   }
 
+  /** Holds the file in scratch space for as long as the offer to place it by hand is shown. */
+  async function reportNoLocation(fileName: string, path: string): Promise<void> {
+    const placeable = scratchPath();
+    await files.move(path, placeable);
+    report(fileName, new UserError(NO_LOCATION), { placeable });
+  }
+
   /** A refused file leaves nothing behind. Any other failure stays in the library for a retry. */
-  async function prepare(id: string): Promise<void> {
+  async function prepare(id: string, fileName: string): Promise<void> {
     try {
       await tiling.prepare(id);
     } catch (error) {
-      if (error instanceof FileRefused) await library.remove(id);
-      throw error;
+      if (!(error instanceof FileRefused)) throw error;
+      try {
+        if (error.refusal.outcome !== 'no-location') throw error;
+        await reportNoLocation(fileName, library.fileOf(id));
+      } finally {
+        await inTurn(() => library.remove(id));
+      }
     }
   }
 
   async function importFile(file: OutsideFile, alone: boolean): Promise<void> {
-    const path = `${SCRATCH}/import/${device.newId()}`;
+    const path = scratchPath();
     try {
-      const mapId = await inTurn(async () => {
-        const sizeBytes = await copyIn(file, path);
-        const format = sniffMapFormat(await files.read(path, 0, SNIFF_BYTES));
-        return format && shelve(file.name, path, format, sizeBytes);
+      const { format, mapId } = await inTurn(async () => {
+        await copyIn(file, path);
+        const format = await formatOf(path);
+        const fileType = format === 'pdf' ? 'geopdf' : format === 'tiff' ? 'geotiff' : null;
+        return {
+          format,
+          mapId: fileType && (await shelve(file.name, path, { fileType, state: 'queued' })),
+        };
       });
-      if (mapId === null) return await dataImport.importFile({ path, name: file.name });
+      if (!format) return await dataImport.importFile({ path, name: file.name });
+      if (!mapId) return await reportNoLocation(file.name, path);
       if (alone) store.setState({ awaited: mapId });
-      await prepare(mapId);
+      await prepare(mapId, file.name);
+    } finally {
+      await files.remove(path);
+    }
+  }
+
+  async function replaceWith(id: string, file: OutsideFile): Promise<void> {
+    const path = scratchPath();
+    store.setState(({ copying }) => ({ copying: [...copying, file] }));
+    try {
+      await inTurn(() => copyIn(file, path));
+      if (await tiling.replace(id, path, file.name)) {
+        notices.show(`The new edition of ${library.get(id).name} is ready.`);
+      }
+    } catch (error) {
+      report(file.name, error, { comfort: 'The map keeps its old edition.' });
     } finally {
       await files.remove(path);
     }
@@ -132,9 +171,35 @@ export function createImports(stores: Base & Account & Maps & Exchange) {
     pick: async () => importFiles(await device.pickFiles()),
     async retry(id: string): Promise<void> {
       const { name } = library.get(id);
-      await prepare(id).catch((error: unknown) => report(name, error));
+      await prepare(id, name).catch((error: unknown) => report(name, error));
     },
-    clearProblems: () => store.setState({ problems: [] }),
+    /** Asks for a file to take the place of a map's own. */
+    async pickEdition(id: string): Promise<void> {
+      const [file, another] = await device.pickFiles();
+      if (another) throw new UserError('Pick one file as the new edition.');
+      if (file) await replaceWith(id, file);
+    },
+    /** Takes a file with no location data into the library, and gives the map to be placed. */
+    adopt: (fileName: string, path: string) =>
+      inTurn(async () => {
+        const format = await formatOf(path);
+        return shelve(fileName, path, {
+          state: 'unplaced',
+          fileType: format === 'pdf' ? 'pdf' : 'picture',
+          draftPlacement: {
+            pageIndex: 0,
+            photograph: format === 'jpeg' || format === 'png',
+            points: [],
+          },
+        });
+      }),
+    async clearProblems(): Promise<void> {
+      const { problems } = store.getState();
+      store.setState({ problems: [] });
+      await Promise.allSettled(
+        problems.map(({ placeable }) => placeable && files.remove(placeable)),
+      );
+    },
     stopAwaiting: () => store.setState({ awaited: null }),
   };
   return { imports };

@@ -34,7 +34,7 @@ export const shownFrame = ({ maps, progress }: State, id: string | null): TiledF
 
 /** Nothing is under way at launch, so whatever says it is was cut short. */
 function atLaunch(map: MapDoc): MapDoc {
-  if (map.state === 'ready' || map.state === 'failed') return map;
+  if (['ready', 'failed', 'unplaced'].includes(map.state)) return map;
   const what = map.source === 'import' ? 'import' : 'download';
   return { ...map, state: 'failed', error: `The app closed before the ${what} finished.` };
 }
@@ -87,6 +87,12 @@ export async function openLibrary({ records, platform }: Base) {
     add: (map: NewMap) => put(() => mapDocSchema.parse({ ...map, addedAt: Date.now() })),
     rename: async (id: string, name: string) => update(id, { name: requireName(name) }),
     tidy: (id: string) => shelf.tidy(get(id)),
+
+    fileOf(id: string): string {
+      const { localPath } = get(id);
+      if (!localPath) throw new UserError('This map has no file.');
+      return localPath;
+    },
 
     /** Shown even if it cannot be stored, since a full disk is a common reason to fail. */
     async markFailed(id: string, error: string): Promise<void> {

@@ -1,123 +1,127 @@
-import { createStore } from 'zustand/vanilla';
-
-import type { Refusal } from '@core/engine/job';
 import type { TiledMap, TileMapInput } from '@core/engine/mapJobs';
 import { messageOf, UserError } from '@core/errors';
-import type { TiledFrame } from '@core/model/mapDoc';
-import { mapFolder } from '@data/maps/mapShelf';
+import { bboxCentre, distanceToBboxM } from '@core/geo/bbox';
+import { distanceM } from '@core/geo/sphere';
+import type { MapDoc, TiledFrame } from '@core/model/mapDoc';
+import type { Placement } from '@core/model/placement';
+import type { Frame } from '@core/model/sheet';
+import { mapFolder, originalPath } from '@data/maps/mapShelf';
+import { SCRATCH } from '@platform/files';
 import type { Base } from '@state/base';
 
 import type { Library, Work } from './library';
+import type { Questions } from './questions';
 
-/** The file itself is at fault, so trying it again would not help. */
-export class FileRefused extends UserError {
-  constructor(readonly refusal: Refusal) {
-    super(refusal.message);
-  }
-}
+export type Tiling = ReturnType<typeof createTiling>;
 
-/** A password or a coordinate system that only the user can give. */
-export interface Question {
-  id: string;
-  mapName: string;
-  refusal: Refusal;
-  /** Null declines. */
-  answer: (text: string | null) => void;
-}
+/** Whether one frame's middle lies within the other's own span of it. */
+const isNear = (frame: Frame, { bbox }: Frame) =>
+  distanceToBboxM(bbox, bboxCentre(frame.bbox)) <=
+  distanceM([bbox[0], bbox[1]], [bbox[2], bbox[3]]);
 
 /** Makes the tiles of a map whose original is in the library. */
-export function createTiling({ engine, platform: { files, device } }: Base, library: Library) {
-  const store = createStore(() => ({ questions: [] as Question[] }));
-  // Held for a file's other pages, and never stored.
-  const passwords = new Map<string, string>();
-
-  const ask = (mapName: string, refusal: Refusal, signal: AbortSignal) =>
-    new Promise<string | null>((resolve) => {
-      const id = device.newId();
-      const answer = (text: string | null) => {
-        store.setState(({ questions }) => ({
-          questions: questions.filter((each) => each.id !== id),
-        }));
-        resolve(text);
-      };
-      signal.addEventListener('abort', () => answer(null));
-      store.setState(({ questions }) => ({
-        questions: [...questions, { id, mapName, refusal, answer }],
-      }));
-    });
-
-  /** Runs the engine, again after each answer, until the file gives tiles or is refused. */
-  async function tile(id: string, source: string, input: TileMapInput, work: Work) {
+export function createTiling(
+  { engine, platform: { files, device } }: Base,
+  library: Library,
+  questions: Questions,
+) {
+  /**
+   * Tiles one frame in scratch space, where a kill leaves nothing for long, and moves it into the
+   * map's folder. The map changes only with the one write of what `settle` returns.
+   */
+  async function tile(
+    id: string,
+    source: string,
+    input: TileMapInput,
+    { signal, report }: Work,
+    settle: (made: Pick<MapDoc, 'tiled' | 'frames'>) => Promise<Partial<MapDoc>> | Partial<MapDoc>,
+  ): Promise<void> {
     // The map view caches archives by address, so no path is used twice.
-    const stem = `${mapFolder(id)}/${device.newId()}`;
+    const name = device.newId();
+    const scratch = `${SCRATCH}/tiling/${name}`;
     const paths = {
       source,
-      preview: `${stem}-preview.pmtiles`,
-      tiles: `${stem}.pmtiles`,
-      thumbnail: `${stem}.jpg`,
+      preview: `${scratch}/preview.pmtiles`,
+      tiles: `${scratch}/tiles.pmtiles`,
+      thumbnail: `${scratch}/thumbnail.jpg`,
     };
     const frameOf = ({ sheet, pyramid }: TiledMap, tilesPath: string): TiledFrame => ({
       sheet,
       pyramid,
       tilesPath,
-      thumbnailPath: paths.thumbnail,
+      thumbnailPath: `${mapFolder(id)}/${name}.jpg`,
     });
-    const result = await engine.run(
-      'tileMap',
-      { ...input, password: passwords.get(id) },
-      {
-        paths,
-        signal: work.signal,
-        async onEvent(event) {
-          if (library.get(id).state === 'queued') await library.update(id, { state: 'processing' });
-          if (event.type === 'progress') work.report({ fraction: event.fraction });
-          if (event.type === 'preview') work.report({ preview: frameOf(event, paths.preview) });
-        },
-      },
-    );
-    if (result.outcome === 'map')
-      return { ...result, frame: frameOf(result, paths.tiles), chosenCrs: input.crs ?? null };
-
-    const answerable = result.outcome === 'password' || result.outcome === 'needs-crs';
-    const answer = answerable ? await ask(library.get(id).name, result, work.signal) : null;
-    if (answer === null) throw new FileRefused(result);
-    if (result.outcome === 'needs-crs') return tile(id, source, { ...input, crs: answer }, work);
-    passwords.set(id, answer);
-    return tile(id, source, input, work);
-  }
-
-  async function addFrame(id: string, frameKey: string | undefined, work: Work): Promise<void> {
-    const { localPath, chosenCrs: crs, tiled: before } = library.get(id);
-    if (!localPath) throw new UserError('This map has no file.');
     try {
-      const { frame, frames, fileType, chosenCrs } = await tile(
-        id,
-        localPath,
-        { frameKey, crs: crs ?? undefined },
-        work,
+      const { result, crs = input.crs } = await questions.settle(
+        library.get(id),
+        signal,
+        (answers) =>
+          engine.run(
+            'tileMap',
+            { ...input, password: answers.password, crs: answers.crs ?? input.crs },
+            {
+              paths,
+              signal,
+              async onEvent(event) {
+                if (library.get(id).state === 'queued')
+                  await library.update(id, { state: 'processing' });
+                if (event.type === 'progress') report({ fraction: event.fraction });
+                if (event.type === 'preview') report({ preview: frameOf(event, paths.preview) });
+              },
+            },
+          ),
       );
-      const tiled = [frame, ...before];
+      const frame = frameOf(result, `${mapFolder(id)}/${name}.pmtiles`);
+      await files.move(paths.tiles, frame.tilesPath);
+      await files.move(paths.thumbnail, frame.thumbnailPath);
+      const made = {
+        tiled: [frame],
+        frames: result.frames,
+        fileType: result.fileType,
+        chosenCrs: crs ?? null,
+      };
+      const change = { ...made, localPath: source, ...(await settle(made)) };
       let sizeBytes = 0;
-      for (const path of [localPath, ...tiled.map((each) => each.tilesPath)])
+      for (const path of [
+        change.localPath ?? source,
+        ...change.tiled.map((each) => each.tilesPath),
+      ]) {
         sizeBytes += (await files.size(path)) ?? 0;
-      await library.update(id, {
-        state: 'ready',
-        error: null,
-        fileType,
-        frames,
-        tiled,
-        chosenCrs,
-        sizeBytes,
-      });
+      }
+      await library.update(id, { ...change, sizeBytes, state: 'ready', error: null });
     } finally {
-      work.report({ preview: undefined });
-      await library.tidy(id);
+      report({ preview: undefined });
+      await Promise.allSettled([files.remove(scratch), library.tidy(id)]);
     }
   }
 
-  return {
-    ...store,
+  /** Work that leaves the map as it was if it fails. False if the user stopped it. */
+  const revise = (id: string, task: (work: Work) => Promise<void>) =>
+    library.work(id, async (work) => {
+      try {
+        await task(work);
+        return true;
+      } catch (error) {
+        if (work.signal.aborted) return false;
+        throw error;
+      }
+    });
 
+  /** The sharp old tiles serve better than a preview of the new. */
+  const withoutPreview = ({ signal, report }: Work): Work => ({
+    signal,
+    report: (progress) => report({ ...progress, preview: undefined }),
+  });
+
+  function addFrame(id: string, frameKey: string | undefined, work: Work) {
+    const { chosenCrs, placement, tiled: before } = library.get(id);
+    const input = { frameKey, crs: chosenCrs ?? undefined, placement: placement ?? undefined };
+    return tile(id, library.fileOf(id), input, work, ({ tiled }) => ({
+      tiled: frameKey ? [...tiled, ...before] : tiled,
+    }));
+  }
+
+  return {
     /** Leaves the map `ready` or `failed`, and rejects with the reason unless it was stopped. */
     prepare: (id: string) =>
       library.work(id, async (work) => {
@@ -125,7 +129,6 @@ export function createTiling({ engine, platform: { files, device } }: Base, libr
           await library.update(id, { state: 'queued', error: null });
           await addFrame(id, undefined, work);
         } catch (error) {
-          if (library.get(id).state === 'ready') throw error;
           await library.markFailed(id, work.signal.aborted ? 'Cancelled.' : messageOf(error));
           if (!work.signal.aborted) throw error;
         }
@@ -135,13 +138,36 @@ export function createTiling({ engine, platform: { files, device } }: Base, libr
     async showFrame(id: string, frameKey: string): Promise<void> {
       const { tiled } = library.get(id);
       const made = tiled.find(({ sheet }) => sheet.frameKey === frameKey);
-      if (made)
-        return library.update(id, { tiled: [made, ...tiled.filter((each) => each !== made)] });
-      await library.work(id, (work) =>
-        addFrame(id, frameKey, work).catch((error: unknown) => {
-          if (!work.signal.aborted) throw error;
-        }),
+      await revise(id, (work) =>
+        made
+          ? library.update(id, { tiled: [made, ...tiled.filter((each) => each !== made)] })
+          : addFrame(id, frameKey, work),
       );
     },
+
+    /** Puts a picture where the user's points say, for the first time or again. */
+    place: (id: string, placement: Placement) =>
+      revise(id, (work) =>
+        tile(id, library.fileOf(id), { placement }, withoutPreview(work), () => ({
+          placement,
+          draftPlacement: null,
+        })),
+      ),
+
+    /** Makes the file at `path` the map's original. The old edition stays until the new one is whole. */
+    replace: (id: string, path: string, fileName: string) =>
+      revise(id, (work) =>
+        tile(id, path, {}, withoutPreview(work), async ({ frames }) => {
+          // A slip in the file picker must not cost the only copy of a map.
+          const { frames: before } = library.get(id);
+          if (!frames.some((now) => before.some((old) => isNear(now, old) || isNear(old, now)))) {
+            throw new UserError('This file shows another place. Import it as a map of its own.');
+          }
+          const localPath = `${originalPath(id)}-${device.newId()}`;
+          await files.move(path, localPath);
+          const edition = { fileName, addedAt: Date.now() };
+          return { localPath, edition, placement: null, draftPlacement: null };
+        }),
+      ),
   };
 }
