@@ -2,6 +2,7 @@ import { WGS84, type Crs, type XY } from '@core/crs/crs';
 import { createProjection, utmOn } from '@core/crs/projection';
 import { nearestTurn, wrap360 } from '@core/geo/angles';
 import { distanceM } from '@core/geo/sphere';
+import type { LonLat } from '@core/geo/types';
 import type { Placement } from '@core/model/placement';
 
 import { centroid, fitAffine, fitPerspective, fitSimilarity, type Pair } from './fit';
