@@ -107,10 +107,10 @@ for (const system of dump.systems.sort((a, b) => rank(a) - rank(b) || numberOf(a
   }
 }
 
-/** ASCII only, which Hermes stores at one byte a character. */
+/** ASCII, which Hermes stores at one byte a character, but for the degree signs in areas' names. */
 function table(name: string, columns: string, rows: unknown[][]) {
   const text = rows.map((row) => row.join('|')).join('\n');
-  const ascii = text.normalize('NFD').replace(/[^\n -~]|[`\\$]/g, '');
+  const ascii = text.normalize('NFD').replace(/[^\n -~°]|[`\\$]/g, '');
   return `/** ${columns} */\nexport const ${name}: string = \`\n${ascii}\n\`;\n`;
 }
 
