@@ -1,4 +1,5 @@
 import type { LonLat } from '@core/geo/types';
+import type { Placement } from '@core/model/placement';
 import type { Frame, Pyramid, Sheet } from '@core/model/sheet';
 
 import type { Job, Refusal } from './job';
@@ -9,6 +10,8 @@ export interface TileMapInput {
   crs?: string;
   /** The main frame when left out. */
   frameKey?: string;
+  /** The user's control points, for a file with no georeference. */
+  placement?: Placement;
   /** Points to locate, as fractions of the whole image from its top-left corner. */
   at?: [u: number, v: number][];
   /** How many workers make tiles; chosen from the device's cores and memory when left out. */
@@ -16,7 +19,7 @@ export interface TileMapInput {
 }
 
 export interface TiledMap {
-  fileType: 'geotiff' | 'geopdf';
+  fileType: 'geotiff' | 'geopdf' | 'pdf' | 'picture';
   sheet: Sheet;
   frames: Frame[];
   pyramid: Pyramid;

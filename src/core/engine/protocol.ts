@@ -1,9 +1,10 @@
 import { toByteArray } from 'base64-js';
 
 import type { MapJobs } from './mapJobs';
+import type { PictureJobs } from './pictureJobs';
 import type { VectorJobs } from './vectorJobs';
 
-export interface EngineJobs extends MapJobs, VectorJobs {}
+export interface EngineJobs extends MapJobs, PictureJobs, VectorJobs {}
 export type JobName = keyof EngineJobs;
 
 export type ByteRange = [offset: number, length: number];

@@ -9,7 +9,9 @@ async function handlerOf(job: JobName): Promise<JobHandler> {
   const family =
     job === 'tileMap'
       ? (await import('@engine/raster/index')).mapJobs
-      : (await import('@engine/vector/index')).vectorJobs;
+      : job === 'showPicture'
+        ? (await import('@engine/picture/index')).pictureJobs
+        : (await import('@engine/vector/index')).vectorJobs;
   return (family as Record<JobName, JobHandler>)[job];
 }
 

@@ -1,8 +1,8 @@
-import { NO_LOCATION } from '@core/engine/job';
 import type { TileMapInput } from '@core/engine/mapJobs';
 import { UserError } from '@core/errors';
 import { SNIFF_BYTES, sniffMapFormat, type MapFormat } from '@core/files/sniff';
-import { Refused, type InputFile } from '@engine/job';
+import type { InputFile } from '@engine/job';
+import { openPlaced } from '@engine/picture/open';
 
 import { checkSize } from './limits';
 import type { OpenRaster, Raster } from './source';
@@ -19,9 +19,8 @@ export async function openRaster(
 ): Promise<{ format: MapFormat; raster: Raster }> {
   const format = sniffMapFormat(await file.read(0, SNIFF_BYTES));
   if (!format) throw new UserError('This file is neither a GeoTIFF nor a PDF.');
-  const open = await OPENERS[format]?.();
-  if (!open) throw new Refused({ outcome: 'no-location', message: NO_LOCATION });
-  const raster = await open(file, input);
+  const open = input.placement ? undefined : await OPENERS[format]?.();
+  const raster = await (open ? open(file, input) : openPlaced(format, file, input));
   checkSize(raster.picture);
   return { format, raster };
 }

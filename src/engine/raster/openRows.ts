@@ -1,5 +1,6 @@
 import type { MapFormat } from '@core/files/sniff';
 import type { InputFile } from '@engine/job';
+import { openPhotoRows } from '@engine/picture/rows';
 
 import type { OpenRows, Picture, Rows } from './source';
 
@@ -15,16 +16,18 @@ const openPixelRows: OpenRows<Uint8Array> = async ({ heightPx, recipe }) => ({
 });
 
 /** Each format's half in a worker, evaluated when it is first needed. */
-const READERS: Partial<Record<Readable['format'], () => Promise<OpenRows<never>>>> = {
+const READERS: Record<Readable['format'], () => Promise<OpenRows<never>>> = {
   pixels: async () => openPixelRows,
   tiff: async () => (await import('@engine/tiff/rows')).openTiffRows,
   pdf: async () => (await import('@engine/pdf/rows')).openPdfRows,
+  jpeg: async () => openPhotoRows,
+  png: async () => openPhotoRows,
 };
 
 export async function openRows(
   { format, picture }: Readable,
   readRanges: InputFile['readRanges'],
 ): Promise<Rows> {
-  const open = await READERS[format]!();
+  const open = await READERS[format]();
   return open(picture as Picture<never>, readRanges);
 }

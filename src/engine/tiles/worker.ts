@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 
 import type { Bytes, InputFile } from '@engine/job';
 import { createKernels } from '@engine/kernels/kernels';
+import { shrinkToJpeg } from '@engine/picture/shrink';
 import { openRows, type Readable } from '@engine/raster/openRows';
 
 import { jpegAreas, jpegEncoder } from './jpeg';
@@ -60,6 +61,9 @@ const work = {
     }),
 
   merge: (families: Quarters[]) => handOver(families.map(maker.merge)),
+
+  shrink: async (readable: Readable) =>
+    shrinkToJpeg(readable.picture, await openRows(readable, readRanges)),
 
   async toJpeg(pixels: Uint8Array, widthPx: number, heightPx: number): Promise<Bytes> {
     const own = await createKernels(kernels, jpegAreas(widthPx * heightPx));

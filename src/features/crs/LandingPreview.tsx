@@ -28,35 +28,71 @@ const LEAST_REACH_M = 700_000;
 export function LandingPreview({ system, landing: { centre, corners }, known }: Props) {
   const { accent, position, outline, surface, ink } = useColours();
   const format = useFormatCoordinate();
-  const reachM = Math.max(LEAST_REACH_M, ...[...corners, known?.at ?? centre].map((at) => 1.5 * distanceM(at, centre)));
+  const reachM = Math.max(
+    LEAST_REACH_M,
+    ...[...corners, known?.at ?? centre].map((at) => 1.5 * distanceM(at, centre)),
+  );
   const cameraFor = useCallback(
-    ({ width, height }: Size) => ({ centre, zoom: zoomForScale(centre, (2 * reachM) / Math.min(width, height)), bearingDeg: 0 }),
+    ({ width, height }: Size) => ({
+      centre,
+      zoom: zoomForScale(centre, (2 * reachM) / Math.min(width, height)),
+      bearingDeg: 0,
+    }),
     [centre, reachM],
   );
   const ring = corners.map(([lon, lat]) => [nearestTurn(lon, centre[0]), lat]);
-  const lettering = { fontFamily: font.bold, fontSize: 14, fill: ink, textAnchor: 'middle' } as const;
+  const lettering = {
+    fontFamily: font.bold,
+    fontSize: 14,
+    fill: ink,
+    textAnchor: 'middle',
+  } as const;
 
   return (
     <>
-      <Locator label="Where the file would lie" cameraFor={cameraFor} style={{ flex: 1, minHeight: 180 }}>
+      <Locator
+        label="Where the file would lie"
+        cameraFor={cameraFor}
+        style={{ flex: 1, minHeight: 180 }}
+      >
         {(view) => (
           <>
-            <Path d={bboxPath(view, system.area)} fill="none" stroke={outline} strokeDasharray="5 4" />
-            <Path d={ringPath(view, ring)} fill={accent} fillOpacity={0.3} stroke={accent} strokeWidth={2} />
+            <Path
+              d={bboxPath(view, system.area)}
+              fill="none"
+              stroke={outline}
+              strokeDasharray="5 4"
+            />
+            <Path
+              d={ringPath(view, ring)}
+              fill={accent}
+              fillOpacity={0.3}
+              stroke={accent}
+              strokeWidth={2}
+            />
             <G transform={`translate(${toScreen(view, centre)})`}>
               <Circle r={13} fill="none" stroke={accent} strokeWidth={3} />
-              <Text {...lettering} y={-21}>This file</Text>
+              <Text {...lettering} y={-21}>
+                This file
+              </Text>
             </G>
             {known && (
               <G transform={`translate(${toScreen(view, known.at)})`}>
                 <Circle r={6} fill={position} stroke={surface} strokeWidth={2} />
-                <Text {...lettering} y={30}>{known.mapName ? 'Your last map' : 'You'}</Text>
+                <Text {...lettering} y={30}>
+                  {known.mapName ? 'Your last map' : 'You'}
+                </Text>
               </G>
             )}
           </>
         )}
       </Locator>
-      <Details rows={[['Its middle', format(centre)], ['Meant for (dashed)', system.areaName]]} />
+      <Details
+        rows={[
+          ['Its middle', format(centre)],
+          ['Meant for (dashed)', system.areaName],
+        ]}
+      />
     </>
   );
 }
