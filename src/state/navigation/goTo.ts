@@ -13,8 +13,8 @@ export async function openGoTo({ records }: Base) {
   const { save, ...store } = await openSaved(records, 'goTo', stateSchema, { target: null });
   return {
     ...store,
-    start: ({ at: [lon, lat], ...target }: Target) =>
-      save({ target: { ...target, at: [lon, lat] } }),
+    start: ({ at: [lon, lat], name, ...ids }: Target) =>
+      save({ target: { ...ids, at: [lon, lat], name: name || 'Unnamed point' } }),
     stop: () => save({ target: null }),
   };
 }

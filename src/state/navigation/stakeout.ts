@@ -101,7 +101,8 @@ export function createStakeout(stores: Base & Account & Position & FieldData, go
           layerId,
         });
 
-      return { next, undo: () => saveVisits(layerId, before).then(() => goTo.start(target)) };
+      const undo = () => saveVisits(layerId, before).then(() => goTo.start(target));
+return { next: goTo.getState().target, count: visited.size, undo };
     },
   };
 }
