@@ -13,7 +13,8 @@ export async function expoCli(root: string, args: string[]): Promise<void> {
   const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     cwd: root,
     env,
-    stdio: 'inherit',
+    // An export lists every asset; only its failures are of use.
+    stdio: ['inherit', args[0] === 'export' ? 'ignore' : 'inherit', 'inherit'],
   });
   const stop = () => child.kill();
   process.on('SIGINT', stop).on('SIGTERM', stop);

@@ -1,6 +1,7 @@
 import type { Platform } from '@platform/platform';
 
 import { openAccount } from './account';
+import { createAttributeTools } from './attributes';
 import { openBase } from './base';
 import { openCloud } from './cloud';
 import { openExchange } from './exchange';
@@ -23,6 +24,7 @@ export const openApp = (platform: Platform) =>
     .then(adding(openPosition))
     .then(adding(openMaps))
     .then(adding(openFieldData))
+    .then(adding(createAttributeTools))
     .then(adding(openTracking))
     .then(adding(openNavigation))
     .then(adding(openExchange))

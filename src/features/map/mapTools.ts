@@ -3,8 +3,10 @@ import { geofenceTool } from '@features/geofences/geofenceTool';
 import { featureTool } from '@features/layers/featureTool';
 import { layersTool } from '@features/layers/layersTool';
 import { measureTool } from '@features/measure/measureTool';
+import { reshapeTool } from '@features/measure/reshapeTool';
 import { onlineTool } from '@features/online/onlineTool';
 import { placemarkTool } from '@features/placemark/placemarkTool';
+import { spotTool } from '@features/placing/spotTool';
 import { searchTool } from '@features/search/searchTool';
 import { followTool } from '@features/tracks/followTool';
 import { recordTool } from '@features/tracks/recordTool';
@@ -19,8 +21,10 @@ export const MAP_TOOLS: MapTool[] = [
   recordTool,
   layersTool,
   featureTool,
+  reshapeTool,
   followTool,
   geofenceTool,
   searchTool,
   onlineTool,
+  spotTool,
 ];
