@@ -1,7 +1,8 @@
 import type { Map as GlMap } from 'maplibre-gl';
 import { useStore } from 'zustand';
 
-import { readAngle } from '@core/coordinates/angle';
+import { readCoordinate } from '@core/coordinates/read';
+import { messageOf, UserError } from '@core/errors';
 import { travel } from '@core/geo/sphere';
 
 import { Line } from '../panel/controls';
@@ -11,15 +12,15 @@ import { gps } from './knobs';
 const NUDGE_M = 10;
 
 function goToTyped(input: HTMLInputElement): void {
-  const [first = '', second = ''] = input.value.trim().split(/\s*,\s*|\s+/);
-  const [lat, lon] = [readAngle(first, 'lat'), readAngle(second, 'lon')];
-  if (lat === null || lon === null) {
-    input.setCustomValidity('Type a latitude and a longitude.');
+  try {
+    const [reading] = readCoordinate(input.value, { plan: 'pro', here: gps.getState().at });
+    if (!reading) throw new UserError('Type a latitude and a longitude, UTM or MGRS.');
+    gps.setState({ at: reading.at });
+    input.value = '';
+  } catch (error) {
+    input.setCustomValidity(messageOf(error));
     input.reportValidity();
-    return;
   }
-  gps.setState({ at: [lon, lat] });
-  input.value = '';
 }
 
 function goToMapCentre(): void {

@@ -1,5 +1,7 @@
 import { UserError } from '@core/errors';
-import { geometryTypeOf, vertexCount } from '@core/features/geometry';
+import { bboxOf, geometryTypeOf, vertexCount } from '@core/features/geometry';
+import { circleRing } from '@core/geo/circle';
+import type { Bbox } from '@core/geo/types';
 import type { FenceShape, Geofence } from '@core/model/geofence';
 import { hasProTools, type Plan, PlanError, PLANS, requireProTool } from '@core/plans';
 import { sortBy } from '@core/sortBy';
@@ -13,6 +15,12 @@ const MOST_CORNERS = 10_000;
 /** Global fences are always watched, and the others while theirs is the map last opened. */
 export const isWatched = ({ active, scope, mapId }: Geofence, lastMapId: string | null): boolean =>
   active && (scope === 'global' || (mapId !== null && mapId === lastMapId));
+
+export function fenceBbox({ geometry, radiusM }: FenceShape): Bbox {
+  const [west, south, east, north] = bboxOf(geometry);
+  const corners = [circleRing([west, south], radiusM), circleRing([east, north], radiusM)];
+  return bboxOf({ type: 'MultiLineString', coordinates: corners });
+}
 
 export function requireFenceShape({ geometry, radiusM }: FenceShape): void {
   const leastM = geometryTypeOf(geometry) === 'polygon' ? 0 : RADIUS_M.least;

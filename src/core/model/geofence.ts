@@ -24,8 +24,13 @@ export const geofenceSchema = z.object({
 });
 export type Geofence = z.infer<typeof geofenceSchema>;
 
+/** What the user chooses beside the shape. */
+export const fenceTermsSchema = geofenceSchema
+  .pick({ trigger: true, scope: true })
+  .extend({ name: z.string().trim().min(1, 'Type a name.') });
+export type FenceTerms = z.infer<typeof fenceTermsSchema>;
+
 export type FenceShape = Pick<Geofence, 'geometry' | 'radiusM'>;
-export type FenceTerms = Pick<Geofence, 'name' | 'trigger' | 'scope'>;
 export type FenceState = Pick<Geofence, 'lastState' | 'reportedState' | 'alertedAt'>;
 
 export const UNKNOWN_STATE: FenceState = {

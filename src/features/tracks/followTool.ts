@@ -1,3 +1,10 @@
 import type { MapTool } from '@features/map/mapTool';
 
-export const followTool: MapTool = { id: 'follow' };
+import { FollowBanner, FollowedLine, FollowPanel } from './Following';
+
+export const followTool: MapTool = {
+  id: 'follow',
+  OnMap: FollowedLine,
+  Banner: FollowBanner,
+  Panel: FollowPanel,
+};

@@ -1,3 +1,12 @@
 import type { MapTool } from '@features/map/mapTool';
 
-export const recordTool: MapTool = { id: 'record' };
+import { RecordButton } from './RecordButton';
+import { RecordPanel } from './RecordPanel';
+import { TracksOnMap } from './TracksOnMap';
+
+export const recordTool: MapTool = {
+  id: 'record',
+  OnMap: TracksOnMap,
+  Button: RecordButton,
+  Panel: RecordPanel,
+};

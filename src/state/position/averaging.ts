@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { type Average, AVERAGE_OF, averageFixes, requireFixCount } from '@core/position/average';
-import { type Fix, isMeasured, qualityName, type Reading } from '@core/position/fix';
+import { type Fix, isMeasured, qualityName } from '@core/position/fix';
 import type { Account } from '@state/account';
 import type { Base } from '@state/base';
 
@@ -28,7 +28,7 @@ export function createAveraging(
   position: LivePosition,
 ) {
   const store = createStore<{ run: AveragingRun | null }>(() => ({ run: null }));
-  let end: ((reading: Reading | null) => void) | undefined;
+  let end: ((average: Average | null) => void) | undefined;
 
   function collector(target: number): (fix: Fix) => void {
     const since = Date.now() - LATENCY_MS;
@@ -42,7 +42,7 @@ export function createAveraging(
       store.setState({ run: { target, average, paused } });
       if (average?.reading.averagedFixes !== target) return;
       device.buzz();
-      end?.(average.reading);
+      end?.(average);
     };
   }
 
@@ -50,7 +50,7 @@ export function createAveraging(
     ...store,
 
     /** Gives the mean once `target` fixes have passed the filter, or null if it is called off. */
-    async start(target: number): Promise<Reading | null> {
+    async start(target: number): Promise<Average | null> {
       entitlement.require('averaging');
       const collect = collector(requireFixCount(target));
       end?.(null);
@@ -61,19 +61,19 @@ export function createAveraging(
         device.keepAwake(),
       ];
       return new Promise((resolve) => {
-        end = (reading) => {
+        end = (average) => {
           end = undefined;
           stops.forEach((stop) => stop());
           store.setState({ run: null });
-          resolve(reading);
+          resolve(average);
         };
       });
     },
 
     /** Ends early, with the mean so far if that has enough fixes. */
     stop(): void {
-      const reading = store.getState().run?.average?.reading;
-      end?.(reading && reading.averagedFixes >= AVERAGE_OF.least ? reading : null);
+      const average = store.getState().run?.average;
+      end?.(average && average.reading.averagedFixes >= AVERAGE_OF.least ? average : null);
     },
     cancel: () => end?.(null),
   };

@@ -7,6 +7,7 @@ import type { Position } from '@state/position';
 
 import { createBackgroundConsent } from './backgroundConsent';
 import { createFenceAlerts } from './fenceAlerts';
+import { createFenceDraft } from './fenceDraft';
 import { createFollowing } from './following';
 import { openGeofences } from './geofences';
 import { openRecorder } from './recorder';
@@ -46,6 +47,7 @@ export async function openTracking(stores: Base & Account & Position & Maps) {
     recorder,
     geofences,
     fenceAlerts,
+    fenceDraft: createFenceDraft(stores, geofences),
     shapeOfTrack: createTrackShapes(tracks),
     following: createFollowing(stores),
     backgroundConsent: createBackgroundConsent(stores),

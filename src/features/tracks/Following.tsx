@@ -1,0 +1,112 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { speedMpsOf } from '@core/measure/speeds';
+import { guideLayers, guideSource } from '@core/scene/trackOverlay';
+import { distanceParts, formatDistance } from '@core/units/distance';
+import { durationParts, formatDuration } from '@core/units/duration';
+import { MapOverlay } from '@features/map/mapStage';
+import { PacePicker } from '@features/measure/PacePicker';
+import { useUnits } from '@features/settings/useUnits';
+import { useApp } from '@features/shell/appContext';
+import { Banner } from '@ui/Banner';
+import { Button } from '@ui/Button';
+import { Figures } from '@ui/Figures';
+import { Row } from '@ui/Row';
+import { SheetHeader } from '@ui/SheetHeader';
+import { mapInk } from '@ui/tokens';
+
+import { RaisedLines } from './TracksOnMap';
+
+const GUIDE_LAYERS = guideLayers(mapInk);
+const ASTRAY_M = 30;
+const ARRIVED_M = 10;
+
+function useWayLeft() {
+  const { following, settings } = useApp();
+  const { name, route, progress } = useStore(following);
+  const speedMps = useStore(settings, speedMpsOf);
+  if (!route) return null;
+  const { remainingM, offM } = progress ?? { remainingM: route.lengthM, offM: null };
+  const arrived = offM !== null && offM < ASTRAY_M && remainingM < ARRIVED_M;
+  return { name, remainingM, offM, arrived, seconds: remainingM / speedMps };
+}
+
+export function FollowedLine() {
+  const { following, position } = useApp();
+  const { route, progress } = useStore(following);
+  const here = useStore(position, ({ fix }) => route && fix?.at);
+  const lines = useMemo(() => route && [route.line], [route]);
+  const guide = useMemo(() => {
+    const end = route?.line.at(-1);
+    return end && guideSource(end, here && progress ? [here, progress.nearest] : null);
+  }, [route, here, progress]);
+  if (!lines || !guide) return null;
+  return (
+    <>
+      <RaisedLines id="followed" lines={lines} colour={mapInk.position} />
+      <MapOverlay id="follow-guide" source={guide} layers={GUIDE_LAYERS} />
+    </>
+  );
+}
+
+/** Keeps the figures in view while the toolbar or another panel has the panel's place. */
+export function FollowBanner() {
+  const { mapView } = useApp();
+  const inPanel = useStore(mapView, ({ tool }) => tool === 'follow');
+  const units = useUnits();
+  const way = useWayLeft();
+  if (!way || inPanel) return null;
+  const { remainingM, seconds, offM, arrived } = way;
+  const astray = offM && offM >= ASTRAY_M ? ` · ${formatDistance(offM, units)} off the line` : '';
+  const left = `${formatDistance(remainingM, units)} left · ${formatDuration(seconds)}${astray}`;
+  return (
+    <Banner
+      floating
+      tone="dark"
+      icon={arrived ? 'flag-checkered' : 'navigation-variant-outline'}
+      text={arrived ? 'You have reached the end.' : left}
+      action={{ label: 'Show', onPress: () => mapView.setTool('follow') }}
+    />
+  );
+}
+
+export function FollowPanel() {
+  const { following, mapView } = useApp();
+  const units = useUnits();
+  const way = useWayLeft();
+  if (!way) return null;
+  const { name, remainingM, seconds, offM, arrived } = way;
+  const close = () => mapView.setTool(null);
+  const stop = () => {
+    close();
+    following.stop();
+  };
+  return (
+    <>
+      <SheetHeader title={name} onClose={close} />
+      <Figures
+        figures={[
+          { label: 'Remaining', ...distanceParts(remainingM, units) },
+          { label: 'Time left', ...durationParts(seconds) },
+          {
+            label: 'Off the line',
+            ...(offM === null ? { value: '–' } : distanceParts(offM, units)),
+          },
+        ]}
+      />
+      {arrived ? <Banner icon="flag-checkered" text="You have reached the end." /> : <PacePicker />}
+      <Row>
+        <Button
+          large
+          grow
+          kind="outline"
+          icon="swap-horizontal"
+          label="Reverse"
+          onPress={following.reverse}
+        />
+        <Button large grow kind="dark" label="Stop following" onPress={stop} />
+      </Row>
+    </>
+  );
+}
