@@ -36,6 +36,8 @@ export function BrowserMapView(props: MapViewProps) {
       maxZoom: MAX_ZOOM,
       maxPitch: 0,
       attributionControl: false,
+      // A fade would redraw the map for a third of a second at every fix.
+      fadeDuration: 0,
     });
     for (const type of ['move', 'moveend'] as const) {
       map.on(type, ({ originalEvent }) => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useColours } from './theme';
-import { radius, touch } from './tokens';
+import { type Colours, radius, touch } from './tokens';
 import { Touch } from './Touch';
 
 interface Props {
@@ -14,10 +14,11 @@ interface Props {
   selected?: boolean;
   /** The bar's main action. */
   primary?: boolean;
+  tone?: keyof Colours;
 }
 
 /** A labelled icon in the tab bar or the map's toolbar. */
-export function BarButton({ icon, label, onPress, selected, primary }: Props) {
+export function BarButton({ icon, label, onPress, selected, primary, tone = 'ink' }: Props) {
   const { accent, tint, surface } = useColours();
   return (
     <Touch
@@ -29,7 +30,7 @@ export function BarButton({ icon, label, onPress, selected, primary }: Props) {
       <View
         style={[styles.pill, { backgroundColor: primary ? accent : selected ? tint : surface }]}
       >
-        <Icon name={icon} tone={primary ? 'onAccent' : 'ink'} />
+        <Icon name={icon} tone={primary ? 'onAccent' : tone} />
       </View>
       <Text
         kind={selected ? 'captionStrong' : 'caption'}

@@ -11,6 +11,14 @@ import { MapOverlay } from './mapStage';
 export function PositionDot() {
   const { fix, stale, headingDeg } = useStore(useApp().position);
   const look = useMemo(() => positionLook(mapInk, { source: beam }, stale), [stale]);
-  const source = useMemo(() => fix && positionSource(fix, headingDeg), [fix, headingDeg]);
+  // By value, so that a phone at rest does not redraw the map.
+  const { at: [lon, lat] = [], accuracyM = null } = fix ?? {};
+  const source = useMemo(
+    () =>
+      lon === undefined || lat === undefined
+        ? null
+        : positionSource({ at: [lon, lat], accuracyM }, headingDeg),
+    [lon, lat, accuracyM, headingDeg],
+  );
   return source && <MapOverlay {...look} source={source} />;
 }
