@@ -18,6 +18,7 @@ export type Replacements = ReadonlyMap<AttributeValue, AttributeValue | undefine
 /** Stops a change until the user has seen what does not fit. */
 export class MisfitError extends UserError {
   constructor(
+    /** The most common first. */
     readonly misfits: Misfit[],
     /** The text field that would keep them. */
     readonly spareKey: string,
@@ -74,6 +75,7 @@ export async function redefine(
 
   const fields = old ? schema.map((each) => (each === old ? field : each)) : [...schema, field];
   const spareKey = freeKey(field.key, 'old', fields, features);
+  misfits.sort((one, other) => other.count - one.count);
   if (misfits.length && !replacements) throw new MisfitError(misfits, spareKey);
   if (misfits.length) fields.splice(fields.indexOf(field) + 1, 0, { key: spareKey, type: 'text' });
 

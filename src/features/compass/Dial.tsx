@@ -40,7 +40,11 @@ export function Dial({ size, headingDeg, targetDeg, children }: Props) {
           <DialFace size={size} />
           {targetDeg !== undefined && (
             <Svg width={size} height={size} viewBox={DIAL_BOX} style={StyleSheet.absoluteFill}>
-              <Path d="M0 -94l13 28l-13 -7l-13 7z" fill={accent} transform={`rotate(${targetDeg})`} />
+              <Path
+                d="M0 -94l13 28l-13 -7l-13 7z"
+                fill={accent}
+                transform={`rotate(${targetDeg})`}
+              />
             </Svg>
           )}
         </Animated.View>

@@ -50,7 +50,11 @@ export function Bullseye({ approach, unit, size }: Props) {
         <G transform={`translate(${place})`}>
           <Circle r={(accuracyM ?? 0) * perMetre} fill={colours.position} fillOpacity={0.16} />
           {headingDeg !== null && (
-            <Path d="M0 -21l7 11h-14z" fill={colours.position} transform={`rotate(${headingDeg})`} />
+            <Path
+              d="M0 -21l7 11h-14z"
+              fill={colours.position}
+              transform={`rotate(${headingDeg})`}
+            />
           )}
           <Circle r={7} fill={colours.position} stroke={colours.surface} strokeWidth={2} />
         </G>

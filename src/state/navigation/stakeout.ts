@@ -102,7 +102,7 @@ export function createStakeout(stores: Base & Account & Position & FieldData, go
         });
 
       const undo = () => saveVisits(layerId, before).then(() => goTo.start(target));
-return { next: goTo.getState().target, count: visited.size, undo };
+      return { next: goTo.getState().target, count: visited.size, undo };
     },
   };
 }

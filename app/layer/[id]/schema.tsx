@@ -1,0 +1,1 @@
+export { SchemaScreen as default } from '@features/attributes/SchemaScreen';
