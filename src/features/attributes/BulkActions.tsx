@@ -37,7 +37,7 @@ export function BulkActions({ layer, columns, ids, onDone }: Props) {
   function deletionWarning(): string {
     const photos = chosen().reduce((sum, each) => sum + each.photos.length, 0);
     const along = photos ? `This also deletes ${formatCount(photos, 'photo')}. ` : '';
-    return `${along}Undo brings them back while this table is open.`;
+    return `${along}You can undo it until you leave this table or the app.`;
   }
 
   return (

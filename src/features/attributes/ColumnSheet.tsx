@@ -40,7 +40,11 @@ export function ColumnSheet({ column, onSort, onFilter, onClose }: Props) {
   });
 
   return (
-    <Sheet title={field.key} onClose={onClose} footer={<Button large label="Filter" onPress={submit} />}>
+    <Sheet
+      title={field.key}
+      onClose={onClose}
+      footer={<Button large label="Filter" onPress={submit} />}
+    >
       <Row>
         {SORT_LABELS[field.type].map((label, index) => (
           <Button
@@ -59,12 +63,23 @@ export function ColumnSheet({ column, onSort, onFilter, onClose }: Props) {
       <Section title="Show rows where it">
         <Row role="radiogroup" aria-label="Test" style={{ flexWrap: 'wrap', rowGap: 0 }}>
           {[...VALUE_TESTS[field.type], ...BARE_TESTS].map((each) => (
-            <Chip key={each} role="radio" label={each} on={each === test} onPress={() => setTest(each)} />
+            <Chip
+              key={each}
+              role="radio"
+              label={each}
+              on={each === test}
+              onPress={() => setTest(each)}
+            />
           ))}
         </Row>
       </Section>
       {!bare && (
-        <AttributeField field={{ ...field, key: 'Value' }} text={text} error={error} onChange={setText} />
+        <AttributeField
+          field={{ ...field, key: 'Value' }}
+          text={text}
+          error={error}
+          onChange={setText}
+        />
       )}
     </Sheet>
   );

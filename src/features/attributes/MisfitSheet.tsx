@@ -27,7 +27,9 @@ export function MisfitSheet({ field, problem: { misfits, spareKey }, onConfirm, 
   const shown = misfits.slice(0, MOST_SHOWN);
   const [texts, setTexts] = useState<Record<number, string>>({});
   const { submit, busy, error } = useSubmit(() =>
-    onConfirm(new Map(shown.map(({ value }, at) => [value, readAttribute(field, texts[at] ?? '')]))),
+    onConfirm(
+      new Map(shown.map(({ value }, at) => [value, readAttribute(field, texts[at] ?? '')])),
+    ),
   );
   const footer = (
     <>

@@ -24,10 +24,18 @@ interface Props {
   onClose: () => void;
 }
 
-export function MoveSheet({ layer: { id, geometryType }, subject, selection, onDone, onClose }: Props) {
+export function MoveSheet({
+  layer: { id, geometryType },
+  subject,
+  selection,
+  onDone,
+  onClose,
+}: Props) {
   const { layers, bulkEdits } = useApp();
   const all = useStore(layers, (state) => state.layers);
-  const others = Object.values(all).filter((each) => each.geometryType === geometryType && each.id !== id);
+  const others = Object.values(all).filter(
+    (each) => each.geometryType === geometryType && each.id !== id,
+  );
   const [toId, setToId] = useState((others[0] ?? NEW_LAYER).id);
   const [name, setName] = useState('');
 

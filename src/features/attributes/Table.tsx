@@ -1,6 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { Animated, type NativeScrollEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Animated,
+  type NativeScrollEvent,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import type { Order } from '@core/attributes/arrangeRows';
 import type { Column } from '@core/attributes/columns';

@@ -9,7 +9,11 @@ import { Touch } from '@ui/Touch';
 
 import { type Across, tableStyles as styles, textStyleOf } from './tableLayout';
 
-const TICKS = { true: 'checkbox-marked', mixed: 'minus-box', false: 'checkbox-blank-outline' } as const;
+const TICKS = {
+  true: 'checkbox-marked',
+  mixed: 'minus-box',
+  false: 'checkbox-blank-outline',
+} as const;
 
 interface Props {
   nameColumn: Column;
@@ -32,7 +36,12 @@ export function TableHeader({ nameColumn, across, order, ticked, onToggleAll, on
         onPress={() => onColumn(column)}
         style={[styles.cell, column === nameColumn && styles.nameCell]}
       >
-        <Text kind="captionStrong" tone={way ? 'accent' : 'muted'} numberOfLines={2} style={textStyleOf(column)}>
+        <Text
+          kind="captionStrong"
+          tone={way ? 'accent' : 'muted'}
+          numberOfLines={2}
+          style={textStyleOf(column)}
+        >
           {column.field.key}
         </Text>
         {way && <Icon name={`arrow-${way}`} size={16} tone="accent" />}

@@ -21,7 +21,13 @@ interface Props {
   onCell: (feature: Feature, column: Column) => void;
 }
 
-export const TableRow = memo(function TableRow({ feature, across, ticked, onToggle, onCell }: Props) {
+export const TableRow = memo(function TableRow({
+  feature,
+  across,
+  ticked,
+  onToggle,
+  onCell,
+}: Props) {
   const { surface, tint, hairline } = useColours();
   const paint = { backgroundColor: ticked ? tint : surface, borderColor: hairline };
   const name = feature.name || 'Unnamed';
@@ -29,7 +35,12 @@ export const TableRow = memo(function TableRow({ feature, across, ticked, onTogg
   function cell(column: Column) {
     const text = attributeText(column.read(feature)).slice(0, LONGEST_SHOWN);
     const content = (
-      <Text kind="small" tone={column.write ? 'ink' : 'muted'} numberOfLines={1} style={textStyleOf(column)}>
+      <Text
+        kind="small"
+        tone={column.write ? 'ink' : 'muted'}
+        numberOfLines={1}
+        style={textStyleOf(column)}
+      >
         {text}
       </Text>
     );

@@ -36,7 +36,10 @@ function LayerTable({ layer }: { layer: Layer }) {
   const { done, undoButton } = useUndoStack();
   const [arranging, setArranging] = useState<Column | null>(null);
   const [cell, setCell] = useState<{ feature: Feature; column: Column } | null>(null);
-  const onCell = useCallback((feature: Feature, column: Column) => setCell({ feature, column }), []);
+  const onCell = useCallback(
+    (feature: Feature, column: Column) => setCell({ feature, column }),
+    [],
+  );
   const { ids } = selection;
   const noun = TYPE_NOUNS[layer.geometryType];
 
@@ -44,7 +47,11 @@ function LayerTable({ layer }: { layer: Layer }) {
     return (
       <Screen title={layer.name} actions={undoButton}>
         {all ? (
-          <EmptyState icon="table" text={`No ${noun}s in this layer.`} detail="Add some on the map, or import a file." />
+          <EmptyState
+            icon="table"
+            text={`No ${noun}s in this layer.`}
+            detail="Add some on the map, or import a file."
+          />
         ) : (
           <EmptyState icon="busy" text="Reading the layer…" />
         )}
@@ -56,7 +63,9 @@ function LayerTable({ layer }: { layer: Layer }) {
       title={layer.name}
       scroll={false}
       actions={undoButton}
-      footer={ids.size > 0 && <BulkActions layer={layer} columns={columns} ids={ids} onDone={done} />}
+      footer={
+        ids.size > 0 && <BulkActions layer={layer} columns={columns} ids={ids} onDone={done} />
+      }
     >
       <SearchField label="Search this table" value={query} onChangeText={setQuery} />
       {filters.length > 0 && (
@@ -87,7 +96,11 @@ function LayerTable({ layer }: { layer: Layer }) {
           onCell={onCell}
         />
       ) : (
-        <EmptyState icon="filter-off-outline" text="No rows match." detail="Clear the search or remove a filter." />
+        <EmptyState
+          icon="filter-off-outline"
+          text="No rows match."
+          detail="Clear the search or remove a filter."
+        />
       )}
       {arranging && (
         <ColumnSheet

@@ -24,7 +24,15 @@ interface Props {
 }
 
 /** Sets one column, in one row or in many. */
-export function ValueSheet({ subject, selection, columns, initial = '', onDone, onClose, ...first }: Props) {
+export function ValueSheet({
+  subject,
+  selection,
+  columns,
+  initial = '',
+  onDone,
+  onClose,
+  ...first
+}: Props) {
   const { bulkEdits } = useApp();
   const [{ column, text }, setEntry] = useState({ column: first.column, text: initial });
   const clearing = !text.trim();

@@ -25,13 +25,19 @@ function useStep(rows: Rows | undefined, step: Step | null): Rows | undefined {
 }
 
 /** Sorting comes first, so that each letter of a search does not repeat it. */
-export function useRows(all: Rows | undefined, order: Order | null, query: string, filters: Filter[]) {
+export function useRows(
+  all: Rows | undefined,
+  order: Order | null,
+  query: string,
+  filters: Filter[],
+) {
   const sort = useMemo<Step | null>(
     () => order && ((rows, signal) => sortRows(rows, order, signal)),
     [order],
   );
   const filter = useMemo<Step | null>(
-    () => (query || filters.length ? (rows, signal) => filterRows(rows, query, filters, signal) : null),
+    () =>
+      query || filters.length ? (rows, signal) => filterRows(rows, query, filters, signal) : null,
     [query, filters],
   );
   return useStep(useStep(all, sort), filter);

@@ -36,12 +36,14 @@ export function createBulkEdits({ entitlement, layers, features }: Account & Fie
         return { update: await rewritten(chosen, edit) };
       }),
 
-    move: (selection: Selection, toLayerId: string) =>
-      change(selection, async (chosen) => {
+    async move(selection: Selection, toLayerId: string) {
+      await features.load(toLayerId);
+      return change(selection, async (chosen) => {
         const [from, to] = [layers.get(selection.layerId), layers.get(toLayerId)];
         const { schema, update } = await moveFeatures(chosen, from, to);
         return { update, schemas: { [toLayerId]: schema } };
-      }),
+      });
+},
 
     remove: (selection: Selection) =>
       change(selection, async (chosen) => ({ remove: chosen.map(({ id }) => id) })),

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import { UserError } from '@core/errors';
-import { anchorOf } from '@core/features/geometry';
 import { type Approach, approachOf, nearestOf } from '@core/measure/stakeout';
+import { targetAt } from '@core/model/target';
 import { hasProTools } from '@core/plans';
 import { formatNumber } from '@core/units/number';
 import type { Account } from '@state/account';
@@ -92,14 +92,7 @@ export function createStakeout(stores: Base & Account & Position & FieldData, go
         left.filter(({ id }) => !skipped.has(id)),
         from,
       );
-      if (!next) await goTo.stop();
-      else
-        await goTo.start({
-          at: anchorOf(next.geometry),
-          name: next.name,
-          featureId: next.id,
-          layerId,
-        });
+      await (next ? goTo.start(targetAt(next)) : goTo.stop());
 
       const undo = () => saveVisits(layerId, before).then(() => goTo.start(target));
       return { next: goTo.getState().target, count: visited.size, undo };
