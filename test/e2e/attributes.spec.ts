@@ -2,7 +2,10 @@ import { addCulverts } from '../fixtures/attributes/culverts';
 import { expect, test } from './support/app';
 import { seed } from './support/seed';
 
-test('Pro retypes a field without losing a value, then edits rows in bulk', async ({ app, page }) => {
+test('Pro retypes a field without losing a value, then edits rows in bulk', async ({
+  app,
+  page,
+}) => {
   await seed(page, (stores) => addCulverts(stores, 120));
   await page.goto('/layer/culverts/schema');
   await expect(app.text('This tool is on the Pro plan.')).toBeVisible();

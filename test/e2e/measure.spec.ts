@@ -23,7 +23,10 @@ async function openMeasure({ app, page }) {
   await app.map.panTo(PRACTICE_CENTRE, 16.7708);
 }
 
-test('acceptance 5: a 100 m square is 1.00 ha, 400 m round and 4.8 min on foot', async ({ app, page }) => {
+test('acceptance 5: a 100 m square is 1.00 ha, 400 m round and 4.8 min on foot', async ({
+  app,
+  page,
+}) => {
   await app.launch({ gps: { at: at(0, -20), noiseM: 0 } });
   await openMeasure({ app, page });
   await app.map.tap(CORNERS[0]);

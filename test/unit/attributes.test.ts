@@ -25,20 +25,23 @@ const form = (key, type, choices = '') => ({ key, type, choices });
 const picking = (...ids) => ({ layerId: 'culverts', ids: new Set(ids) });
 const _ = undefined;
 
-test.each(['free', 'plus'])('the %s plan is refused every edit, and nothing is written', async (plan) => {
-  const { schemas, bulkEdits, platform } = await withCulverts(plan);
-  const before = [...platform.keyValue.stored];
-  for (const edit of [
-    () => schemas.save('culverts', form('Depth', 'number')),
-    () => schemas.shift('culverts', 'Diameter', 1),
-    () => schemas.remove('culverts', 'Diameter'),
-    () => bulkEdits.setValue(picking('c1'), 'note', 'Blocked'),
-    () => bulkEdits.move(picking('c1'), 'culverts'),
-    () => bulkEdits.remove(picking('c1')),
-  ])
-    await expect(edit()).rejects.toThrow(PlanError);
-  expect([...platform.keyValue.stored]).toEqual(before);
-});
+test.each(['free', 'plus'])(
+  'the %s plan is refused every edit, and nothing is written',
+  async (plan) => {
+    const { schemas, bulkEdits, platform } = await withCulverts(plan);
+    const before = [...platform.keyValue.stored];
+    for (const edit of [
+      () => schemas.save('culverts', form('Depth', 'number')),
+      () => schemas.shift('culverts', 'Diameter', 1),
+      () => schemas.remove('culverts', 'Diameter'),
+      () => bulkEdits.setValue(picking('c1'), 'note', 'Blocked'),
+      () => bulkEdits.move(picking('c1'), 'culverts'),
+      () => bulkEdits.remove(picking('c1')),
+    ])
+      await expect(edit()).rejects.toThrow(PlanError);
+    expect([...platform.keyValue.stored]).toEqual(before);
+  },
+);
 
 describe('the schema', () => {
   test('a renamed field keeps its values and its labels through a restart, and can be undone', async () => {
@@ -98,7 +101,12 @@ describe('the schema', () => {
   const retyped = async (value, type) => {
     const old = { key: 'a', type: 'choice', options: [String(value)] };
     const features = [{ attributes: { a: value } }];
-    const { update } = await redefine({ schema: [old], features }, { key: 'b', type }, old, new Map());
+    const { update } = await redefine(
+      { schema: [old], features },
+      { key: 'b', type },
+      old,
+      new Map(),
+    );
     return update[0].attributes;
   };
 
@@ -113,7 +121,10 @@ describe('the schema', () => {
   });
 
   test('no value is lost to any change of type', () => {
-    const value = fc.oneof(fc.string().filter((text) => !!text.trim()), fc.double({ noNaN: true }));
+    const value = fc.oneof(
+      fc.string().filter((text) => !!text.trim()),
+      fc.double({ noNaN: true }),
+    );
     const type = fc.constantFrom('text', 'number', 'date', 'choice');
     const property = fc.asyncProperty(value, type, async (held, to) => {
       const kept = Object.values(await retyped(held, to));

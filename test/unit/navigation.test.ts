@@ -91,10 +91,11 @@ describe('measuring', () => {
     await expect(measure.save('Stand')).rejects.toThrow('The sides cross');
     measure.sketch.remove(3);
     measure.sketch.add(c);
-    platform.keyValue.beforeWrite = jest.fn().mockImplementationOnce(() => {
+    platform.keyValue.beforeWrite = () => {
       throw new Error('disk is full');
-    });
+    };
     await expect(measure.save('Stand')).rejects.toThrow('full');
+    platform.keyValue.beforeWrite = () => {};
     const { geometry } = await measure.save('Stand');
     expect(geometry).toEqual({ type: 'Polygon', coordinates: [[a, b, c, d, a]] });
     expect(measure.sketch.getState().vertices).toEqual([]);
@@ -160,7 +161,9 @@ describe('stakeout', () => {
     const app = await relaunch(first);
     stand(app, travel(HOME, 90, 75));
     const step = async (how) => (await app.stakeout.step(how)).next.featureId;
-    expect([await step('skipped'), await step('visited'), await step('visited')].join()).toBe('c2,c4,c3');
+    expect([await step('skipped'), await step('visited'), await step('visited')].join()).toBe(
+      'c2,c4,c3',
+    );
     const last = await app.stakeout.step('visited');
     expect(last).toMatchObject({ next: null, count: 4 });
     await last.undo();

@@ -28,11 +28,21 @@ export function StorageSection() {
   );
   return (
     <Section title="Storage used">
-      <ListRow title="Maps" detail={used && formatCount(used.maps, 'map')} trailing={size(used?.mapBytes)} />
-      <ListRow title="Photos" detail={used && formatCount(used.photos, 'photo')} trailing={size(used?.photoBytes)} />
+      <ListRow
+        title="Maps"
+        detail={used && formatCount(used.maps, 'map')}
+        trailing={size(used?.mapBytes)}
+      />
+      <ListRow
+        title="Photos"
+        detail={used && formatCount(used.photos, 'photo')}
+        trailing={size(used?.photoBytes)}
+      />
       <ListRow
         title="Field data"
-        detail={used && `${formatCount(used.features, 'feature')} · ${formatCount(used.tracks, 'track')}`}
+        detail={
+          used && `${formatCount(used.features, 'feature')} · ${formatCount(used.tracks, 'track')}`
+        }
         trailing={size(used?.recordBytes, true)}
       />
       <ListRow title="Free on this phone" trailing={size(used?.freeBytes)} />

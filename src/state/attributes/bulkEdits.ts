@@ -43,7 +43,7 @@ export function createBulkEdits({ entitlement, layers, features }: Account & Fie
         const { schema, update } = await moveFeatures(chosen, from, to);
         return { update, schemas: { [toLayerId]: schema } };
       });
-},
+    },
 
     remove: (selection: Selection) =>
       change(selection, async (chosen) => ({ remove: chosen.map(({ id }) => id) })),

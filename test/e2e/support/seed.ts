@@ -9,12 +9,15 @@ export async function seed(page: Page, fill: (app: App) => Promise<unknown>): Pr
   const platform = testPlatform();
   await fill(await openApp(platform));
   await page.goto('/metadata.json');
-  await page.evaluate(async (records) => {
-    const opening = indexedDB.open('keyval-store');
-    opening.onupgradeneeded = () => opening.result.createObjectStore('keyval');
-    await new Promise((resolve) => (opening.onsuccess = resolve));
-    const writing = opening.result.transaction('keyval', 'readwrite');
-    for (const [key, value] of records) writing.objectStore('keyval').put(value, key);
-    await new Promise((resolve) => (writing.oncomplete = resolve));
-  }, [...platform.keyValue.stored]);
+  await page.evaluate(
+    async (records) => {
+      const opening = indexedDB.open('keyval-store');
+      opening.onupgradeneeded = () => opening.result.createObjectStore('keyval');
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      const writing = opening.result.transaction('keyval', 'readwrite');
+      for (const [key, value] of records) writing.objectStore('keyval').put(value, key);
+      await new Promise((resolve) => (writing.oncomplete = resolve));
+    },
+    [...platform.keyValue.stored],
+  );
 }
