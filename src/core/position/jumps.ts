@@ -7,11 +7,12 @@ const USUAL_ACCURACY_M = 5;
 const SPURT_MPS = 3;
 /** After this long, no move is a surprise. */
 const MEMORY_S = 15;
-const WITNESSES = 3;
 
 export const errorOf = (fix: Fix): number => fix.accuracyM ?? USUAL_ACCURACY_M;
 
 export const secondsBetween = (from: Fix, to: Fix): number => (to.time - from.time) / 1000;
+
+const paceBetween = (from: Fix, to: Fix) => distanceM(from.at, to.at) / secondsBetween(from, to);
 
 export function withinReach(from: Fix, to: Fix, paceMps = 0): boolean {
   const seconds = secondsBetween(from, to);
@@ -31,11 +32,25 @@ export function createJumpGate(): (fix: Fix) => Fix[] {
   let doubted: Fix[] = [];
 
   return (fix) => {
-    const plausible = !last || withinReach(last, fix, paceMps);
-    const before = plausible ? last : doubted.at(-1);
-    if (!plausible && doubted.push(fix) < WITNESSES) return [];
-    const passed = plausible ? [fix] : doubted;
-    paceMps = before ? distanceM(before.at, fix.at) / Math.max(1, secondsBetween(before, fix)) : 0;
+    let passed = [fix];
+    if (last && !withinReach(last, fix, paceMps)) {
+      const [first, second] = doubted;
+      doubted = [...doubted.slice(-1), fix];
+      // Three leaps at one pace are a vehicle, or a position that has righted itself.
+      if (!first || !second) return [];
+      paceMps = Math.min(
+        paceBetween(first, second),
+        paceBetween(second, fix),
+        paceBetween(first, fix),
+      );
+      if (!withinReach(first, second, paceMps) || !withinReach(second, fix, paceMps)) {
+        paceMps = 0;
+        return [];
+      }
+      passed = [first, second, fix];
+    } else if (last) {
+      paceMps += (paceBetween(last, fix) - paceMps) / 3;
+    }
     [last, doubted] = [fix, []];
     return passed;
   };

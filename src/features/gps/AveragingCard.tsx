@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AVERAGE_OF } from '@core/position/average';
-import { qualityName, type Reading } from '@core/position/fix';
-import { formatAccuracy, formatHeight } from '@core/units/distance';
+import type { Reading } from '@core/position/fix';
+import { formatAccuracy } from '@core/units/distance';
 import { formatCount } from '@core/units/number';
 import { useFormatCoordinate } from '@features/coordinates/useFormatCoordinate';
 import { ProBadge } from '@features/plans/ProBadge';
@@ -20,7 +20,7 @@ import { Row } from '@ui/Row';
 import { Text } from '@ui/Text';
 
 import { FixCountSheet } from './FixCountSheet';
-import { fixStatus } from './labels';
+import { describeReading, fixStatus } from './labels';
 import { Scatter } from './Scatter';
 
 function Place({ at, detail }: Pick<Reading, 'at'> & { detail: (string | false)[] }) {
@@ -105,20 +105,13 @@ export function AveragingCard({ reading, onAveraged, onBusy, children }: Props) 
       </Card>
     );
   }
-  const { at, accuracyM, averagedFixes, fixQuality, heightM, source } = reading;
-  const stated = averagedFixes && statedM ? ` (states ${formatAccuracy(statedM)})` : '';
+  const stated =
+    reading.averagedFixes !== null &&
+    statedM !== null &&
+    `Receiver’s own ${formatAccuracy(statedM)}`;
   return (
     <Card>
-      <Place
-        at={at}
-        detail={[
-          averagedFixes !== null && `Average of ${averagedFixes} fixes`,
-          accuracyM !== null && formatAccuracy(accuracyM),
-          fixQuality !== null && qualityName(fixQuality),
-          source ? source + stated : accuracyM === null && 'Not from GPS',
-          heightM !== null && `height ${formatHeight(heightM, units)}`,
-        ]}
-      />
+      <Place at={reading.at} detail={[describeReading(reading, units) || 'Not from GPS', stated]} />
       <Row>
         <Button
           grow

@@ -1,5 +1,6 @@
-import { type Fix, qualityName } from '@core/position/fix';
-import { formatAccuracy } from '@core/units/distance';
+import type { Units } from '@core/model/settings';
+import { type Fix, qualityName, type Reading } from '@core/position/fix';
+import { formatAccuracy, formatHeight } from '@core/units/distance';
 import type { LocationPermit } from '@platform/positioning';
 
 export const accuracyOf = ({
@@ -17,4 +18,18 @@ export function fixStatus(state: LocationPermit & { fix: Fix | null; stale: bool
   }
   if (access !== 'granted' || !switchedOn) return 'Location is off';
   return fix ? 'No GPS signal' : 'Looking for GPS…';
+}
+
+/** How a position was come by; empty if nothing is known of that. */
+export function describeReading(reading: Reading, units: Units): string {
+  const { accuracyM, averagedFixes, fixQuality, heightM, source } = reading;
+  return [
+    averagedFixes !== null && `Average of ${averagedFixes} fixes`,
+    accuracyM !== null && formatAccuracy(accuracyM),
+    fixQuality !== null && qualityName(fixQuality),
+    source,
+    heightM !== null && `Height ${formatHeight(heightM, units)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
