@@ -4,6 +4,7 @@ import { createFrameEngine } from '../engine';
 import { browserMedia } from '../media';
 import { browserOnlineMaps } from '../onlineMaps';
 import { browserPositioning } from '../positioning';
+import { browserPrinting } from '../printing';
 import { browserServices } from '../services';
 import { BrowserMapView, loadMapWorker } from './BrowserMapView';
 import { browserDevice } from './device';
@@ -27,5 +28,6 @@ export async function createBrowserPlatform(): Promise<Platform> {
     ...browserMedia(),
     ...browserServices(),
     ...browserOnlineMaps(),
+    ...browserPrinting(),
   };
 }

@@ -8,10 +8,11 @@ import type { MapViewProps } from './mapView';
 import type { Media } from './media';
 import type { OnlineMaps } from './onlineMaps';
 import type { Positioning } from './positioning';
+import type { Printing } from './printing';
 import type { Services } from './services';
 
 /** Everything outside the app's own code. An entry point builds one and hands it in. */
-export interface Platform extends Positioning, Media, Services, OnlineMaps {
+export interface Platform extends Positioning, Media, Services, OnlineMaps, Printing {
   device: Device;
   files: FileStore;
   keyValue: KeyValueStore;

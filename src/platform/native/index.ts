@@ -8,6 +8,7 @@ import { nativeMedia } from './media';
 import { NativeMapView } from './NativeMapView';
 import { nativeOnlineMaps } from './onlineMaps';
 import { nativePositioning } from './positioning';
+import { nativePrinting } from './printing';
 import { nativeServices } from './services';
 
 export function createNativePlatform(): Platform {
@@ -21,5 +22,6 @@ export function createNativePlatform(): Platform {
     ...nativeMedia(),
     ...nativeServices(),
     ...nativeOnlineMaps(),
+    ...nativePrinting(nativeFiles),
   };
 }

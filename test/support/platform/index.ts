@@ -11,6 +11,7 @@ import { memoryKeyValue } from '../memoryKeyValue';
 import { testMedia } from './media';
 import { testOnlineMaps } from './onlineMaps';
 import { testPositioning } from './positioning';
+import { testPrinting } from './printing';
 import { testServices } from './services';
 
 const noEngine: EngineHost = {
@@ -56,8 +57,9 @@ export function testPlatform({ files = memoryFiles(), keyValue = memoryKeyValue(
     engineHost: noEngine,
     MapView: () => null,
     ...testPositioning(),
-    ...testMedia(),
+    ...testMedia(files),
     ...testServices(),
     ...testOnlineMaps(),
+    ...testPrinting(files),
   };
 }
