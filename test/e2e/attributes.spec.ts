@@ -57,7 +57,7 @@ test('Pro retypes a field without losing a value, then edits rows in bulk', asyn
   await app.button('Material: Not set').click();
   await app.button('Concrete').click();
   await app.button('Save').click();
-  await page.getByTestId('table').evaluate((table) => (table.scrollLeft = 348));
+  await page.getByTestId('table').evaluate((table) => (table.scrollLeft = 312));
   await expect(app.button('Material of Culvert 117: Concrete')).toBeInViewport();
   await expect(app.button('Material of Culvert 111: empty')).toBeInViewport();
   await expect(page.getByRole('checkbox', { name: 'Culvert 117' })).toBeInViewport();

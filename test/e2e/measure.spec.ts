@@ -19,8 +19,8 @@ async function openMeasure({ app, page }) {
   await page.goto('/map');
   await app.map.ready();
   await app.button('Measure').click();
-  // Two points to the metre, so that whole pixels fall 100 m apart.
-  await app.map.panTo(PRACTICE_CENTRE, 16.7708);
+  // A tap lands on a whole pixel: two to the metre, with no corner on a pixel's edge.
+  await app.map.panTo(at(-0.125, 0.125), 16.7708);
 }
 
 test('acceptance 5: a 100 m square is 1.00 ha, 400 m round and 4.8 min on foot', async ({

@@ -60,7 +60,7 @@ export function BulkActions({ layer, columns, ids, onDone }: Props) {
           title={`Delete ${subject}?`}
           message={deletionWarning()}
           confirmLabel="Delete"
-          onConfirm={async () => onDone(`Deleted ${subject}.`, await bulkEdits.remove(selection))}
+          onConfirm={async () => onDone(await bulkEdits.remove(selection), `Deleted ${subject}.`)}
           onClose={onClose}
         />
       )}

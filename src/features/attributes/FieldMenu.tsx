@@ -29,9 +29,7 @@ export function FieldMenu({ layer: { id, schema }, field: { key }, onDone, onClo
     title: `Move ${way}`,
     icon: `arrow-${way}`,
     onPress: () =>
-      notices.attempt(async () =>
-        onDone(`Moved “${key}” ${way}.`, await schemas.shift(id, key, way === 'up' ? -1 : 1)),
-      ),
+      notices.attempt(async () => onDone(await schemas.shift(id, key, way === 'up' ? -1 : 1))),
   });
 
   if (held !== null) {
@@ -45,7 +43,7 @@ export function FieldMenu({ layer: { id, schema }, field: { key }, onDone, onClo
             : 'No feature has a value in it.'
         }
         confirmLabel="Delete"
-        onConfirm={async () => onDone(`Deleted “${key}”.`, await schemas.remove(id, key))}
+        onConfirm={async () => onDone(await schemas.remove(id, key))}
         onClose={onClose}
       />
     );

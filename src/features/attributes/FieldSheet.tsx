@@ -51,7 +51,7 @@ export function FieldSheet({ layer, old, onDone, onClose }: Props) {
   const { field: type } = useController({ control, name: 'type' });
 
   async function save(form: FieldForm, replacements?: Replacements): Promise<void> {
-    onDone(`Saved “${form.key}”.`, await schemas.save(layer.id, form, old?.key, replacements));
+    onDone(await schemas.save(layer.id, form, old?.key, replacements));
     onClose();
   }
 

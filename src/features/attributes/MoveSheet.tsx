@@ -42,7 +42,7 @@ export function MoveSheet({
   const { submit, busy, error } = useSubmit(async () => {
     const to = all[toId] ?? (await layers.create({ name, geometryType }));
     setToId(to.id);
-    onDone(`Moved ${subject} to ${to.name}.`, await bulkEdits.move(selection, to.id));
+    onDone(await bulkEdits.move(selection, to.id), `Moved ${subject} to ${to.name}.`);
     onClose();
   });
 

@@ -34,7 +34,7 @@ export function TableHeader({ nameColumn, across, order, ticked, onToggleAll, on
         key={column.id}
         aria-label={`${column.field.key} column${way ? `, sorted ${way}` : ''}`}
         onPress={() => onColumn(column)}
-        style={[styles.cell, column === nameColumn && styles.nameCell]}
+        style={[styles.cell, { borderColor: hairline }, column === nameColumn && styles.nameCell]}
       >
         <Text
           kind="captionStrong"

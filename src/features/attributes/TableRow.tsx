@@ -30,6 +30,7 @@ export const TableRow = memo(function TableRow({
 }: Props) {
   const { surface, tint, hairline } = useColours();
   const paint = { backgroundColor: ticked ? tint : surface, borderColor: hairline };
+  const cellStyle = [styles.cell, { borderColor: hairline }];
   const name = feature.name || 'Unnamed';
 
   function cell(column: Column) {
@@ -49,12 +50,12 @@ export const TableRow = memo(function TableRow({
         key={column.id}
         aria-label={`${column.field.key} of ${name}: ${text || 'empty'}`}
         onPress={() => onCell(feature, column)}
-        style={styles.cell}
+        style={cellStyle}
       >
         {content}
       </Touch>
     ) : (
-      <View key={column.id} style={styles.cell}>
+      <View key={column.id} style={cellStyle}>
         {content}
       </View>
     );

@@ -38,7 +38,8 @@ export function ValueSheet({
   const clearing = !text.trim();
   const { submit, busy, error } = useSubmit(async () => {
     const undo = await bulkEdits.setValue(selection, column.id, text);
-    onDone(`${clearing ? 'Cleared' : 'Set'} “${column.field.key}” for ${subject}.`, undo);
+    const message = `${clearing ? 'Cleared' : 'Set'} “${column.field.key}” for ${subject}.`;
+    onDone(undo, selection.ids.size > 1 ? message : undefined);
     onClose();
   });
   const save = (

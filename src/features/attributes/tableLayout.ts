@@ -4,7 +4,7 @@ import type { Column } from '@core/attributes/columns';
 import { space, touch } from '@ui/tokens';
 
 export const NAME_WIDTH = 156;
-export const CELL_WIDTH = 116;
+export const CELL_WIDTH = 104;
 
 /** What the header and every row share as the table scrolls sideways. */
 export interface Across {
@@ -24,9 +24,10 @@ export const tableStyles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.sm,
+    borderRightWidth: 1,
   },
   tick: { width: touch.least, alignItems: 'center', justifyContent: 'center' },
-  nameCell: { flex: 1, paddingLeft: 0 },
+  nameCell: { flex: 1, paddingLeft: 0, borderRightWidth: 0 },
   text: { flex: 1 },
   number: { flex: 1, textAlign: 'right' },
 });

@@ -8,9 +8,10 @@ import { useSubmit } from '@ui/useSubmit';
 /** Each one holds the old copy of every feature that it changed. */
 const MOST_KEPT = 10;
 
-export type Done = (message: string, undo: Undo) => void;
+/** The message is for a change that cannot be seen whole on the screen. */
+export type Done = (undo: Undo, message?: string) => void;
 
-/** Announces a screen's changes, and gives a button that takes them back, newest first. */
+/** Keeps a screen's changes, and gives a button that takes them back, newest first. */
 export function useUndoStack() {
   const { notices } = useApp();
   const [stack, setStack] = useState<Undo[]>([]);
@@ -22,9 +23,9 @@ export function useUndoStack() {
     }),
   );
 
-  const done: Done = (message, undo) => {
+  const done: Done = (undo, message) => {
     setStack((all) => [...all, undo].slice(-MOST_KEPT));
-    notices.show(message);
+    if (message) notices.show(message);
   };
   const last = stack.at(-1);
   const undoButton = (

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import type { LonLat } from '@core/geo/types';
-import { CoordinateField } from '@features/coordinates/CoordinateField';
+import { CoordinateField, type Entry } from '@features/coordinates/CoordinateField';
 import { LocationBanner } from '@features/gps/LocationBanner';
 import { useLivePosition } from '@features/gps/useLivePosition';
 import { useApp } from '@features/shell/appContext';
@@ -23,7 +24,8 @@ import { useStopGoing } from './useStopGoing';
 
 export function CompassScreen() {
   const { goTo, stakeout, coordinates } = useApp();
-  const { target: current } = useStore(goTo);
+  const [entry, setEntry] = useState<Entry>('empty');
+  const current = useStore(goTo, ({ target }) => (entry === 'empty' ? target : null));
   const approach = useStore(stakeout, (state) => state.approach);
   const [typed, setTyped] = useState<LonLat | null>(null);
   const target = typed ? { at: typed, name: coordinates.format(typed) } : current;
@@ -32,6 +34,8 @@ export function CompassScreen() {
   const size = Math.round(Math.max(200, Math.min(400, 0.8 * width, height / 3)));
   const [go, stop] = [useGoTo(), useStopGoing()];
   const show = () => target && go(target);
+  // The dial gives way, so that the keyboard cannot hide how the coordinate was read.
+  const roomy = !useKeyboardState(({ isVisible }) => isVisible) && entry !== 'asking';
   useLivePosition({ heading: true });
 
   return (
@@ -40,15 +44,16 @@ export function CompassScreen() {
       footer={<Button large label="Show on map" disabled={!target} onPress={show} />}
     >
       <LocationBanner floating={false} />
-      {approach && !typed ? (
-        <Stakeout approach={approach} size={size} />
-      ) : (
-        <>
-          <Heading size={size} toward={target?.at} />
-          {target && <Figures figures={figures} />}
-        </>
-      )}
-      {current && !typed && (
+      {roomy &&
+        (approach && current ? (
+          <Stakeout approach={approach} size={size} />
+        ) : (
+          <>
+            <Heading size={size} toward={target?.at} />
+            <Figures figures={figures} />
+          </>
+        ))}
+      {roomy && current && (
         <>
           <Row>
             <Text kind="strong" numberOfLines={2} style={{ flex: 1 }}>
@@ -60,7 +65,12 @@ export function CompassScreen() {
         </>
       )}
       <MyPosition />
-      <CoordinateField label="Go to coordinate" onChange={setTyped} onSubmit={show} />
+      <CoordinateField
+        label="Go to coordinate"
+        onChange={setTyped}
+        onEntry={setEntry}
+        onSubmit={show}
+      />
     </Screen>
   );
 }

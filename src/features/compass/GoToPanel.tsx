@@ -12,9 +12,13 @@ import { Figures } from '@ui/Figures';
 import { IconButton } from '@ui/IconButton';
 import { SheetHeader } from '@ui/SheetHeader';
 import { Text } from '@ui/Text';
+import { space } from '@ui/tokens';
 
 import { useLeg } from './useLeg';
 import { useStopGoing } from './useStopGoing';
+
+/** The rest of the panel, the coordinate bar and a strip of map. */
+const AROUND_BULLSEYE = 600;
 
 export function GoToPanel({ target }: { target: Target }) {
   const { mapView, stakeout } = useApp();
@@ -34,9 +38,19 @@ export function GoToPanel({ target }: { target: Target }) {
   );
   return (
     <>
-      <SheetHeader title={target.name} actions={actions} onClose={() => mapView.setTool(null)} />
+      <SheetHeader
+        title={approach ? 'Stakeout' : 'Go to'}
+        actions={actions}
+        onClose={() => mapView.setTool(null)}
+      />
+      <Text kind="strong" numberOfLines={2} style={{ marginTop: -space.md }}>
+        {target.name}
+      </Text>
       {approach ? (
-        <Stakeout approach={approach} size={Math.min(300, height / 4)} />
+        <Stakeout
+          approach={approach}
+          size={Math.max(140, Math.min(320, height - AROUND_BULLSEYE))}
+        />
       ) : (
         <>
           <Figures figures={figures} />

@@ -13,18 +13,22 @@ import { Readings } from './Readings';
 import { useExamplePlace } from './useExamplePlace';
 import { type Outcome, tryReading } from './useReadCoordinate';
 
+export type Entry = 'empty' | 'unread' | 'asking' | 'read';
+
 interface Props {
   label: string;
   /** Shown in the user's format. `onChange` is silent until it is edited, so it keeps every digit. */
   initial?: LonLat | null;
   /** Null until the text reads as one place. */
   onChange: (at: LonLat | null) => void;
+  /** How far the entry has come, for a screen that must make room for the question. */
+  onEntry?: (entry: Entry) => void;
   onSubmit?: () => void;
   autoFocus?: boolean;
 }
 
 /** Takes a coordinate in any format, shows how it was read, and asks where it reads several ways. */
-export function CoordinateField({ label, initial, onChange, onSubmit, autoFocus }: Props) {
+export function CoordinateField({ label, initial, onChange, onEntry, onSubmit, autoFocus }: Props) {
   const { coordinates } = useApp();
   const example = coordinates.format(useExamplePlace());
   const [text, setText] = useState(() => (initial ? coordinates.format(initial) : ''));
@@ -32,9 +36,10 @@ export function CoordinateField({ label, initial, onChange, onSubmit, autoFocus 
   const [chosen, setChosen] = useState<LonLat | null>(null);
   const [typing, setTyping] = useState(false);
 
-  function choose(at: LonLat | null): void {
+  function choose(at: LonLat | null, entry: Entry = 'read'): void {
     setChosen(at);
     onChange(at);
+    onEntry?.(entry);
   }
 
   function type(typed: string): void {
@@ -43,7 +48,9 @@ export function CoordinateField({ label, initial, onChange, onSubmit, autoFocus 
     setText(typed);
     setTyping(true);
     setOutcome(next);
-    choose(first && !second ? first.at : null);
+    if (second) choose(null, 'asking');
+    else if (first) choose(first.at);
+    else choose(null, next ? 'unread' : 'empty');
   }
 
   const { readings = [], problem } = outcome ?? {};

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { useBearingParts } from '@features/compass/useBearingParts';
 import { useApp } from '@features/shell/appContext';
 import { Button } from '@ui/Button';
+import { Chip } from '@ui/Chips';
 import { Figures } from '@ui/Figures';
-import { IconButton } from '@ui/IconButton';
 import { Row } from '@ui/Row';
 import { SheetHeader } from '@ui/SheetHeader';
 
@@ -29,8 +29,8 @@ export function MeasurePanel() {
 
   function close(): void {
     mapView.setTool(null);
-    if (vertices.length < 2) return sketch.reset();
-    sketch.clear();
+    sketch.reset();
+    if (vertices.length < 2) return;
     notices.show('Measurement cleared.', {
       label: 'Undo',
       run() {
@@ -42,13 +42,8 @@ export function MeasurePanel() {
 
   const actions = (
     <>
+      <Chip label="Area" on={closed} onPress={() => sketch.setClosed(!closed)} />
       <SketchButtons sketch={sketch} />
-      <IconButton
-        icon={closed ? 'vector-polyline' : 'vector-polygon'}
-        label={closed ? 'Open the shape' : 'Close the shape'}
-        disabled={!closed && vertices.length < 3}
-        onPress={() => sketch.setClosed(!closed)}
-      />
     </>
   );
 

@@ -40,7 +40,7 @@ export function createSketch() {
   return {
     ...store,
     reset(vertices: LonLat[] = [], closed = false): void {
-      inOrder = closed && vertices.length < 3;
+      inOrder = vertices.length < 3;
       store.setState({ vertices, closed, selected: null, past: [] });
     },
     add(at: LonLat): void {
@@ -53,8 +53,10 @@ export function createSketch() {
     move: (index: number, at: LonLat) => splice(index, 1, at),
     remove: (index: number) => splice(index, 1),
     select: (selected: number | null) => store.setState({ selected }),
-    setClosed: (closed: boolean) => change({ closed }),
-    clear: () => change({ vertices: [], closed: false }),
+    setClosed(closed: boolean): void {
+      inOrder = store.getState().vertices.length < 3;
+      change({ closed });
+    },
     undo(): void {
       const { past } = store.getState();
       store.setState({ ...past.at(-1), selected: null, past: past.slice(0, -1) });
