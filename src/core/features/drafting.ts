@@ -1,7 +1,7 @@
 import { messageOf } from '@core/errors';
 import type { Draft } from '@core/model/draft';
 import type { Feature } from '@core/model/feature';
-import type { Field } from '@core/model/layer';
+import type { Layer } from '@core/model/layer';
 
 import { attributeOf, attributeText, readAttribute } from './attributes';
 
@@ -20,14 +20,14 @@ export const draftText = ({ typed }: Draft, saved: Feature | undefined, key: str
 export function readDraftAttributes(
   draft: Draft,
   saved: Feature | undefined,
-  schema: readonly Field[],
+  layer: Layer | undefined,
 ) {
-  const staying = saved?.layerId === draft.layerId;
+  const staying = saved !== undefined && saved.layerId === layer?.id;
   const values = new Map(staying ? Object.entries(saved.attributes) : []);
   const errors = new Map<string, string>();
   const spilt: [key: string, text: string][] = [];
   for (const key of Object.keys({ ...(!staying && saved?.attributes), ...draft.typed })) {
-    const field = schema.find((each) => each.key === key);
+    const field = layer?.schema.find((each) => each.key === key);
     const text = draftText(draft, saved, key);
     try {
       const value = field && readAttribute(field, text);

@@ -1,7 +1,8 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import Flatbush from 'flatbush';
 
-import { nearestTurn, toDegrees, toRadians } from '@core/geo/angles';
+import { toDegrees, toRadians } from '@core/geo/angles';
+import { closestApproach, type Offset, planeAt } from '@core/geo/plane';
 import { distanceM, EARTH_RADIUS_M } from '@core/geo/sphere';
 import type { LonLat } from '@core/geo/types';
 import type { Feature, Geometry } from '@core/model/feature';
@@ -49,25 +50,17 @@ function candidates(features: readonly Feature[], [lon, lat]: LonLat, withinM: n
 export function edgeDistanceM(geometry: Geometry, at: LonLat): number {
   if (geometry.type === 'Point') return distanceM(at, lonLatOf(geometry.coordinates));
   const joined = geometryTypeOf(geometry) !== 'point';
-  const squeeze = Math.cos(toRadians(at[1]));
-  let best = { x: 0, y: 0, squared: Infinity };
-  for (const path of pathsOf(geometry) as LonLat[][]) {
-    let [lon, lastX, lastY] = [at[0], NaN, NaN];
+  const { toOffset } = planeAt(at);
+  let nearestM = Infinity;
+  for (const path of pathsOf(geometry)) {
+    let last: Offset | undefined;
     for (const position of path) {
-      lon = nearestTurn(position[0], lon);
-      const endX = (lon - at[0]) * squeeze;
-      const endY = position[1] - at[1];
-      const dx = joined ? lastX - endX || 0 : 0;
-      const dy = joined ? lastY - endY || 0 : 0;
-      const along = Math.max(0, Math.min(1, -(endX * dx + endY * dy) / (dx * dx + dy * dy) || 0));
-      const x = endX + along * dx;
-      const y = endY + along * dy;
-      if (x * x + y * y < best.squared) best = { x, y, squared: x * x + y * y };
-      lastX = endX;
-      lastY = endY;
+      const offset = toOffset(position);
+      nearestM = Math.min(nearestM, closestApproach(last ?? offset, offset).gapM);
+      if (joined) last = offset;
     }
   }
-  return distanceM(at, [at[0] + best.x / squeeze, at[1] + best.y]);
+  return nearestM;
 }
 
 /** A layer's features within reach of a point, in no order. */

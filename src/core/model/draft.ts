@@ -3,8 +3,6 @@ import { z } from 'zod';
 import { featureSchema, placingSchema } from './feature';
 import { photoSchema } from './photo';
 
-export const MAX_NOTE_LENGTH = 10_000;
-
 /** What the editor holds of a new placemark, or of changes to a saved feature. */
 export const draftSchema = featureSchema
   .pick({ id: true, mapId: true, createdAt: true, note: true, symbol: true })

@@ -1,3 +1,6 @@
 import type { MapTool } from '@features/map/mapTool';
 
-export const layersTool: MapTool = { id: 'layers' };
+import { LayerOverlays } from './LayerOverlays';
+import { LAYERS_TOOL, LayersButton, LayersPanel } from './LayersPanel';
+
+export const layersTool: MapTool = { id: LAYERS_TOOL, OnMap: LayerOverlays, Button: LayersButton, Panel: LayersPanel };

@@ -1,8 +1,10 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Feature } from '@core/model/feature';
 import type { Layer } from '@core/model/layer';
+import { sortBy } from '@core/sortBy';
+import { naturalKey } from '@core/text/search';
 import { useApp } from '@features/shell/appContext';
 
 export const useLayer = (id: string | null | undefined): Layer | undefined =>
@@ -28,4 +30,12 @@ export function useFeatures(layerId: string, wanted = true): readonly Feature[] 
 export function useFeature(id: string | null | undefined): Feature | undefined {
   const { features } = useApp();
   return useStore(features, () => (id ? features.get(id) : undefined));
+}
+
+export const useTally = (layerId: string) => useStore(useApp().layers, ({ tallies }) => tallies[layerId]);
+
+/** Every layer, by name. */
+export function useLayers(): Layer[] {
+  const layers = useStore(useApp().layers, (state) => state.layers);
+  return useMemo(() => sortBy(Object.values(layers), ({ name }) => naturalKey(name)), [layers]);
 }

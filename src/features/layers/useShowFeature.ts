@@ -10,8 +10,6 @@ export function useShowFeature(): (feature: Feature) => void {
   return ({ id, layerId, geometry }) => {
     goToMap({ show: bboxOf(geometry) });
     selection.select(id);
-    void notices.attempt(
-      () => layers.get(layerId).visible || layers.restyle(layerId, { visible: true }),
-    );
+    void notices.attempt(() => layers.reveal(layerId));
   };
 }

@@ -141,11 +141,11 @@ export async function openDrafts(stores: Stores, ledger: Ledger, photoFiles: Pho
         const { id, isNew, placing, symbol, mapId, createdAt, doubt } = draft;
         if (doubt) throw new UserError(`${doubt} Confirm it or take it again.`);
         const saved = isNew ? undefined : await features.find(id);
-        const layer = layers.getState().layers[draft.layerId ?? ''];
+        const layer = layers.getState().layers[draft.layerId ?? ''] ?? (saved ? layers.get(saved.layerId) : layers.fitting('point'));
         const { attributes, errors, spilt } = readDraftAttributes(
           draft,
           saved,
-          layer?.schema ?? [],
+          layer,
         );
         for (const [key, error] of errors) throw new UserError(`${key}: ${error}`);
         const typedName = draft.name?.trim() ?? '';

@@ -50,6 +50,7 @@ export function createLayers(
     get: ledger.layer,
     rename: async (id: string, name: string) => update(id, { name: requireName(name) }),
     restyle: (id: string, look: Look) => update(id, look),
+    reveal: async (id: string) => ledger.layer(id).visible || update(id, { visible: true }),
 
     /** The layer of a type that the user last made or added to. An import's is never presumed. */
     fitting(type: GeometryType): Layer | undefined {

@@ -1,0 +1,1 @@
+export { PlacemarkScreen as default } from '@features/placemark/PlacemarkScreen';

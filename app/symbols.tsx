@@ -1,0 +1,1 @@
+export { SymbolSetsScreen as default } from '@features/symbols/SymbolSetsScreen';

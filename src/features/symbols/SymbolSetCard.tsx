@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { SymbolSet } from '@core/model/symbolSet';
+import { formatCount } from '@core/units/number';
+import { useApp } from '@features/shell/appContext';
+import { Button } from '@ui/Button';
+import { Card } from '@ui/Card';
+import { ConfirmSheet } from '@ui/ConfirmSheet';
+import { IconButton } from '@ui/IconButton';
+import { PromptSheet } from '@ui/PromptSheet';
+import { Row } from '@ui/Row';
+import { Text } from '@ui/Text';
+import { mapInk, space } from '@ui/tokens';
+import { Touch } from '@ui/Touch';
+import { useSubmit } from '@ui/useSubmit';
+
+import { SymbolMark } from './SymbolMark';
+
+export function SymbolSetCard({ set: { id, name, symbols } }: { set: SymbolSet }) {
+  const { symbolSets, entitlement, notices, platform } = useApp();
+  const [step, setStep] = useState<'rename' | 'delete' | SymbolSet['symbols'][number] | null>(null);
+  const onClose = () => setStep(null);
+  const adding = useSubmit(() =>
+    notices.attempt(async () => {
+      entitlement.require('customSymbols');
+      await symbolSets.addImages(id, await platform.device.pickFiles());
+    }),
+  );
+
+  return (
+    <Card>
+      <Row gap="xs">
+        <View style={styles.title}>
+          <Text role="heading" kind="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text kind="small" tone="muted">
+            {symbols.length ? `${formatCount(symbols.length, 'symbol')} · tap one to remove it` : 'No symbols yet'}
+          </Text>
+        </View>
+        <IconButton icon="pencil-outline" label={`Rename ${name}`} onPress={() => setStep('rename')} />
+        <IconButton icon="trash-can-outline" label={`Delete ${name}`} onPress={() => setStep('delete')} />
+      </Row>
+      <View style={styles.symbols}>
+        {symbols.map((symbol) => (
+          <Touch key={symbol.id} aria-label={`Remove ${symbol.name}`} onPress={() => setStep(symbol)} style={styles.symbol}>
+            <SymbolMark symbol={{ shape: symbol.id, color: mapInk.accent }} size={40} />
+            <Text kind="caption" numberOfLines={1}>
+              {symbol.name}
+            </Text>
+          </Touch>
+        ))}
+      </View>
+      <Button kind="outline" icon="image-plus" label="Add pictures" busy={adding.busy} onPress={adding.submit} />
+      {step === 'rename' && (
+        <PromptSheet
+          title="Rename symbol set"
+          field={{ label: 'Name' }}
+          initial={name}
+          onConfirm={(typed) => symbolSets.rename(id, typed)}
+          onClose={onClose}
+        />
+      )}
+      {step !== null && step !== 'rename' && (
+        <ConfirmSheet
+          danger
+          title={`Delete ${step === 'delete' ? name : step.name}?`}
+          message="Points that use it stay, and are drawn as circles."
+          confirmLabel="Delete"
+          onConfirm={() => (step === 'delete' ? symbolSets.remove(id) : symbolSets.removeSymbol(id, step.id))}
+          onClose={onClose}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+  symbols: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
+  symbol: { width: '25%', maxWidth: 110, alignItems: 'center', gap: space.xs, padding: space.xs },
+});
