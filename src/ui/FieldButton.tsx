@@ -29,7 +29,11 @@ export function FieldButton({ label, value, leading, grow, onPress }: Props) {
         Keyboard.dismiss();
         onPress();
       }}
-      style={[fieldBox, { backgroundColor: surface, borderColor: outline, paddingRight: space.sm }, grow && { flex: 1 }]}
+      style={[
+        fieldBox,
+        { backgroundColor: surface, borderColor: outline, paddingRight: space.sm },
+        grow && { flex: 1 },
+      ]}
     >
       <View style={{ flex: 1 }}>
         <Text kind="caption" tone="muted">
@@ -37,7 +41,11 @@ export function FieldButton({ label, value, leading, grow, onPress }: Props) {
         </Text>
         <Row gap="xs">
           {leading}
-          <Text numberOfLines={1} tone={value === undefined ? 'muted' : 'ink'} style={{ flexShrink: 1 }}>
+          <Text
+            numberOfLines={1}
+            tone={value === undefined ? 'muted' : 'ink'}
+            style={{ flexShrink: 1 }}
+          >
             {shown}
           </Text>
         </Row>

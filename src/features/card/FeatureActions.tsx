@@ -30,7 +30,9 @@ export function FeatureActions({ feature }: { feature: Feature }) {
   }
 
   function shareText(): Promise<void> {
-    const values = Object.entries(attributes).map(([key, value]) => `${key}: ${attributeText(value)}`);
+    const values = Object.entries(attributes).map(
+      ([key, value]) => `${key}: ${attributeText(value)}`,
+    );
     const lines = [name, formatCoordinate(anchorOf(geometry)), note, ...values];
     return platform.device.shareText(lines.filter(Boolean).join('\n'));
   }
@@ -42,7 +44,12 @@ export function FeatureActions({ feature }: { feature: Feature }) {
 
   return (
     <Row role="toolbar" aria-label="Feature actions" gap="xs">
-      <BarButton primary icon="pencil-outline" label="Edit" onPress={() => openDraft(() => drafts.edit(feature))} />
+      <BarButton
+        primary
+        icon="pencil-outline"
+        label="Edit"
+        onPress={() => openDraft(() => drafts.edit(feature))}
+      />
       {isPoint ? (
         <BarButton icon="cursor-move" label="Move" onPress={move} />
       ) : (
@@ -51,7 +58,9 @@ export function FeatureActions({ feature }: { feature: Feature }) {
       <BarButton
         icon="navigation-variant-outline"
         label="Go to"
-        onPress={() => goTo({ at: anchorOf(geometry), name, ...(isPoint && { featureId: id, layerId }) })}
+        onPress={() =>
+          goTo({ at: anchorOf(geometry), name, ...(isPoint && { featureId: id, layerId }) })
+        }
       />
       <BarButton icon="export-variant" label="Share" onPress={() => setSheet('share')} />
       <BarButton icon="trash-can-outline" label="Delete" onPress={() => notices.attempt(remove)} />
@@ -60,12 +69,24 @@ export function FeatureActions({ feature }: { feature: Feature }) {
           title={`Share ${name}`}
           onClose={close}
           items={[
-            { icon: 'message-text-outline', title: 'As text', detail: 'Its name, coordinates, note and attributes', onPress: () => notices.attempt(shareText) },
-            { icon: 'file-export-outline', title: 'As a file', detail: 'KML with photos, GPX, CSV and more', onPress: () => setSheet('export') },
+            {
+              icon: 'message-text-outline',
+              title: 'As text',
+              detail: 'Its name, coordinates, note and attributes',
+              onPress: () => notices.attempt(shareText),
+            },
+            {
+              icon: 'file-export-outline',
+              title: 'As a file',
+              detail: 'KML with photos, GPX, CSV and more',
+              onPress: () => setSheet('export'),
+            },
           ]}
         />
       )}
-      {sheet === 'export' && <ExportSheet subject={{ kind: 'features', layerId, featureIds: [id] }} onClose={close} />}
+      {sheet === 'export' && (
+        <ExportSheet subject={{ kind: 'features', layerId, featureIds: [id] }} onClose={close} />
+      )}
     </Row>
   );
 }

@@ -82,9 +82,21 @@ export function FeatureCard() {
           title={name}
           onClose={() => setMore(false)}
           items={[
-            isLine && { icon: 'routes', title: 'Follow this line', onPress: () => followLine({ name, geometry }) },
-            { icon: 'bell-ring-outline', title: 'Make a geofence', onPress: () => fenceAround({ name, geometry }) },
-            { icon: 'format-list-bulleted', title: 'Open its layer', onPress: () => router.push(`/layer/${layer.id}`) },
+            isLine && {
+              icon: 'routes',
+              title: 'Follow this line',
+              onPress: () => followLine({ name, geometry }),
+            },
+            {
+              icon: 'bell-ring-outline',
+              title: 'Make a geofence',
+              onPress: () => fenceAround({ name, geometry }),
+            },
+            {
+              icon: 'format-list-bulleted',
+              title: 'Open its layer',
+              onPress: () => router.push(`/layer/${layer.id}`),
+            },
           ]}
         />
       )}

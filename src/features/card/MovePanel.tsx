@@ -41,15 +41,29 @@ export function MovePanel({ feature }: { feature: Feature }) {
     <>
       <SheetHeader
         title={`Move ${name}`}
-        actions={<IconButton icon="keyboard-outline" label="Type a coordinate" onPress={() => setTyping(true)} />}
+        actions={
+          <IconButton
+            icon="keyboard-outline"
+            label="Type a coordinate"
+            onPress={() => setTyping(true)}
+          />
+        }
         onClose={() => selection.setMoving(false)}
       />
       <Text tone="muted">Drag the map until the crosshair is on the new place.</Text>
       <Row>
-        <Button large grow kind="outline" label="To my position" onPress={() => notices.attempt(moveToMe)} />
+        <Button
+          large
+          grow
+          kind="outline"
+          label="To my position"
+          onPress={() => notices.attempt(moveToMe)}
+        />
         <Button large grow label="Move here" onPress={moveToCrosshair} />
       </Row>
-      {typing && <CoordinateSheet onPlace={(at) => moveTo(pointAt(at))} onClose={() => setTyping(false)} />}
+      {typing && (
+        <CoordinateSheet onPlace={(at) => moveTo(pointAt(at))} onClose={() => setTyping(false)} />
+      )}
       {doubtful && (
         <ConfirmSheet
           title="Use this position?"

@@ -21,7 +21,11 @@ const KINDS = ['Layers', 'Tracks', 'Geofences'] as const;
 
 export function DataScreen() {
   const { imports, symbolSets, notices } = useApp();
-  const counts = { Layers: useLayers().length, Tracks: useTrackCount(), Geofences: useGeofenceCount() };
+  const counts = {
+    Layers: useLayers().length,
+    Tracks: useTrackCount(),
+    Geofences: useGeofenceCount(),
+  };
   const symbols = useProTool('customSymbols');
   const hasSymbols = useStore(symbolSets, ({ sets }) => sets.length > 0);
   const [kind, setKind] = useState<(typeof KINDS)[number]>('Layers');
@@ -32,7 +36,11 @@ export function DataScreen() {
   const actions = (
     <>
       {Object.values(counts).some(Boolean) && (
-        <IconButton icon="export-variant" label="Export everything" onPress={() => setSheet('export')} />
+        <IconButton
+          icon="export-variant"
+          label="Export everything"
+          onPress={() => setSheet('export')}
+        />
       )}
       <IconButton icon="plus" label="Add" onPress={() => setSheet('add')} />
     </>
@@ -42,7 +50,10 @@ export function DataScreen() {
     <Screen kind="tab" title="Data" actions={actions} scroll={false}>
       <Chips
         label="Kind of data"
-        options={KINDS.map((value) => ({ value, label: counts[value] ? `${value} ${formatNumber(counts[value])}` : value }))}
+        options={KINDS.map((value) => ({
+          value,
+          label: counts[value] ? `${value} ${formatNumber(counts[value])}` : value,
+        }))}
         value={kind}
         onChange={setKind}
       />

@@ -24,7 +24,9 @@ function FeatureRow({ feature, layer }: { feature: Feature; layer: Layer }) {
   return (
     <ListRow
       title={featureTitle(feature)}
-      detail={formatMoment(createdAt) + (photos.length ? ` · ${formatCount(photos.length, 'photo')}` : '')}
+      detail={
+        formatMoment(createdAt) + (photos.length ? ` · ${formatCount(photos.length, 'photo')}` : '')
+      }
       leading={
         <Thumb size={48} uri={photos[0] && files.uri(photos[0].localPath)}>
           <SymbolMark symbol={symbolOf(feature, layer)} type={layer.geometryType} size={22} />

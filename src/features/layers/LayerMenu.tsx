@@ -74,7 +74,11 @@ export function LayerMenu({ layerId, onClose, onDeleted }: Props) {
           title={layer.name}
           onClose={onClose}
           items={[
-            filled && { icon: 'fit-to-screen-outline', title: 'Zoom to', onPress: () => zoomTo(layerId) },
+            filled && {
+              icon: 'fit-to-screen-outline',
+              title: 'Zoom to',
+              onPress: () => zoomTo(layerId),
+            },
             { icon: 'palette-outline', title: 'Symbol and labels', ...opens('style') },
             { icon: 'pencil-outline', title: 'Rename', ...opens('rename') },
             { icon: 'form-select', title: 'Attribute fields', ...visits('schema') },

@@ -6,7 +6,12 @@ import { indexOf } from '@core/features/nearby';
 import type { Feature } from '@core/model/feature';
 import type { Layer } from '@core/model/layer';
 import { visibleBbox } from '@core/scene/camera';
-import { featureLayers, featureSource, labelZoom, type LayerLook } from '@core/scene/featureOverlay';
+import {
+  featureLayers,
+  featureSource,
+  labelZoom,
+  type LayerLook,
+} from '@core/scene/featureOverlay';
 import { MapOverlay } from '@features/map/mapStage';
 import { useApp } from '@features/shell/appContext';
 import { SymbolImages, usePictureIds } from '@features/symbols/SymbolImages';

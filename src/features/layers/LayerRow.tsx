@@ -37,7 +37,11 @@ export function LayerRow({ layer, onMenu, compact }: Props) {
             label={`${visible ? 'Hide' : 'Show'} ${name}`}
             onPress={() => notices.attempt(() => layers.restyle(id, { visible: !visible }))}
           />
-          <IconButton icon="dots-vertical" label={`Options for ${name}`} onPress={() => onMenu(id)} />
+          <IconButton
+            icon="dots-vertical"
+            label={`Options for ${name}`}
+            onPress={() => onMenu(id)}
+          />
         </>
       }
       onPress={() => router.push(`/layer/${id}`)}

@@ -49,16 +49,26 @@ function LayerContents({ layer }: { layer: Layer }) {
   if (!features.length) {
     const how = layer.geometryType === 'point' ? 'Tap Placemark' : 'Draw with Measure';
     return (
-      <EmptyState icon="map-marker-plus-outline" text={`No ${nouns} yet.`} detail={`${how} on the map to add one.`}>
+      <EmptyState
+        icon="map-marker-plus-outline"
+        text={`No ${nouns} yet.`}
+        detail={`${how} on the map to add one.`}
+      >
         <Button label="Open the map" onPress={goToMap} />
       </EmptyState>
     );
   }
   return (
     <>
-      <SearchField label="Search names, notes and attributes" value={query} onChangeText={setQuery} />
+      <SearchField
+        label="Search names, notes and attributes"
+        value={query}
+        onChangeText={setQuery}
+      />
       <Text aria-live="polite" kind="smallStrong" tone="muted">
-        {found ? `${formatNumber(found.features.length)} of ${formatNumber(features.length)}` : summary}
+        {found
+          ? `${formatNumber(found.features.length)} of ${formatNumber(features.length)}`
+          : summary}
       </Text>
       {found?.features.length === 0 ? (
         <EmptyState icon="magnify" text={`No ${nouns} have those words.`} />
@@ -77,12 +87,20 @@ export function LayerScreen() {
   const actions = layer && (
     <>
       <IconButton icon="map-outline" label="Show on map" onPress={() => zoomTo(id)} />
-      <IconButton icon="dots-vertical" label={`Options for ${layer.name}`} onPress={() => setMenu(true)} />
+      <IconButton
+        icon="dots-vertical"
+        label={`Options for ${layer.name}`}
+        onPress={() => setMenu(true)}
+      />
     </>
   );
   return (
     <Screen title={layer?.name ?? 'Layer'} actions={actions} scroll={false}>
-      {layer ? <LayerContents layer={layer} /> : <EmptyState icon="layers-off-outline" text="This layer has been deleted." />}
+      {layer ? (
+        <LayerContents layer={layer} />
+      ) : (
+        <EmptyState icon="layers-off-outline" text="This layer has been deleted." />
+      )}
       {menu && <LayerMenu layerId={id} onClose={() => setMenu(false)} onDeleted={goBack} />}
     </Screen>
   );

@@ -13,7 +13,11 @@ export function LayerStyleSheet({ layer, onClose }: { layer: Layer; onClose: () 
   const restyle = (look: Parameters<typeof layers.restyle>[1]) =>
     notices.attempt(() => layers.restyle(layer.id, look));
   return (
-    <Sheet title={`Style ${layer.name}`} onClose={onClose} footer={<Button large label="Done" onPress={onClose} />}>
+    <Sheet
+      title={`Style ${layer.name}`}
+      onClose={onClose}
+      footer={<Button large label="Done" onPress={onClose} />}
+    >
       <SelectField<string | boolean>
         label="Labels"
         options={[
@@ -23,7 +27,11 @@ export function LayerStyleSheet({ layer, onClose }: { layer: Layer; onClose: () 
         ]}
         value={layer.labelled && (layer.labelKey ?? true)}
         onChange={(choice) =>
-          restyle(choice === false ? { labelled: false } : { labelled: true, labelKey: choice === true ? undefined : choice })
+          restyle(
+            choice === false
+              ? { labelled: false }
+              : { labelled: true, labelKey: choice === true ? undefined : choice },
+          )
         }
       />
       <Segmented<number>
@@ -32,7 +40,12 @@ export function LayerStyleSheet({ layer, onClose }: { layer: Layer; onClose: () 
         value={layer.symbol.size}
         onChange={(size) => restyle({ symbol: { size } })}
       />
-      <SymbolPicker symbol={layer.symbol} type={layer.geometryType} onChange={(symbol) => restyle({ symbol })} onLeave={onClose} />
+      <SymbolPicker
+        symbol={layer.symbol}
+        type={layer.geometryType}
+        onChange={(symbol) => restyle({ symbol })}
+        onLeave={onClose}
+      />
     </Sheet>
   );
 }

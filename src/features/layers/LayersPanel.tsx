@@ -17,7 +17,9 @@ export const LAYERS_TOOL = 'layers';
 
 export function LayersButton() {
   const { mapView } = useApp();
-  return <BarButton icon="layers-outline" label="Layers" onPress={() => mapView.setTool(LAYERS_TOOL)} />;
+  return (
+    <BarButton icon="layers-outline" label="Layers" onPress={() => mapView.setTool(LAYERS_TOOL)} />
+  );
 }
 
 export function LayersPanel() {
@@ -37,7 +39,9 @@ export function LayersPanel() {
         {layers.map((layer) => (
           <LayerRow compact key={layer.id} layer={layer} onMenu={setMenuId} />
         ))}
-        {layers.length === 0 && <Text tone="muted">No layers yet. Your first placemark starts one.</Text>}
+        {layers.length === 0 && (
+          <Text tone="muted">No layers yet. Your first placemark starts one.</Text>
+        )}
         <TrackingRows />
       </ScrollView>
       {menuId !== null && <LayerMenu layerId={menuId} onClose={() => setMenuId(null)} />}

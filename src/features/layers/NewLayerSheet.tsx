@@ -33,9 +33,21 @@ export function NewLayerSheet({ type, onCreated, onClose }: Props) {
     onCreated?.(layer);
   });
   return (
-    <Sheet sticky title="New layer" onClose={onClose} footer={<Button large label="Create" busy={busy} onPress={submit} />}>
+    <Sheet
+      sticky
+      title="New layer"
+      onClose={onClose}
+      footer={<Button large label="Create" busy={busy} onPress={submit} />}
+    >
       <TextField autoFocus label="Layer name" value={name} error={error} onChangeText={setName} />
-      {!type && <Segmented label="What it holds" options={TYPE_OPTIONS} value={geometryType} onChange={setGeometryType} />}
+      {!type && (
+        <Segmented
+          label="What it holds"
+          options={TYPE_OPTIONS}
+          value={geometryType}
+          onChange={setGeometryType}
+        />
+      )}
     </Sheet>
   );
 }

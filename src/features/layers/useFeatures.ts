@@ -32,7 +32,8 @@ export function useFeature(id: string | null | undefined): Feature | undefined {
   return useStore(features, () => (id ? features.get(id) : undefined));
 }
 
-export const useTally = (layerId: string) => useStore(useApp().layers, ({ tallies }) => tallies[layerId]);
+export const useTally = (layerId: string) =>
+  useStore(useApp().layers, ({ tallies }) => tallies[layerId]);
 
 /** Every layer, by name. */
 export function useLayers(): Layer[] {

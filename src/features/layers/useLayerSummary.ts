@@ -21,10 +21,15 @@ export function useLayerSummary(layer: Layer): string {
   const units = useUnits();
   const tally = useTally(layer.id);
   const how = TOTALS[layer.geometryType];
-  const features = useFeatures(layer.id, how !== null && (tally?.vertices ?? 0) <= how.mostVertices);
+  const features = useFeatures(
+    layer.id,
+    how !== null && (tally?.vertices ?? 0) <= how.mostVertices,
+  );
   const total = useMemo(
     () => how && features?.reduce((sum, { geometry }) => sum + how.measure(geometry), 0),
     [how, features],
   );
-  return [...layerCounts(layer, tally), ...(how && total ? [how.format(total, units)] : [])].join(' · ');
+  return [...layerCounts(layer, tally), ...(how && total ? [how.format(total, units)] : [])].join(
+    ' · ',
+  );
 }

@@ -31,7 +31,11 @@ export function CameraScreen() {
   const [camera, setCamera] = useState<{ take?: () => Promise<Picture>; failure?: string }>({});
   const [torch, setTorch] = useState(false);
   useLivePosition({ ask: false });
-  const { submit, busy, error = camera.failure } = useSubmit(async () => {
+  const {
+    submit,
+    busy,
+    error = camera.failure,
+  } = useSubmit(async () => {
     if (camera.take) await drafts.addTakenPhoto(await camera.take());
     platform.device.buzz();
   });

@@ -20,7 +20,12 @@ interface Props {
 export function DarkStage({ title, actions, footer, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View role="dialog" aria-modal aria-label={title} style={[styles.stage, { paddingTop: top, paddingBottom: bottom }]}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      style={[styles.stage, { paddingTop: top, paddingBottom: bottom }]}
+    >
       <StatusBar style="light" />
       <Row gap="xs" style={styles.header}>
         <IconButton tone="onControl" icon="close" label="Close" onPress={onClose} />

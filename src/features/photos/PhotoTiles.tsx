@@ -38,7 +38,14 @@ export function PhotoTiles({ photos, onRemove, children }: Props) {
         </Touch>
       ))}
       {children}
-      {viewed !== null && <PhotoViewer photos={photos} first={viewed} onRemove={onRemove} onClose={() => setViewed(null)} />}
+      {viewed !== null && (
+        <PhotoViewer
+          photos={photos}
+          first={viewed}
+          onRemove={onRemove}
+          onClose={() => setViewed(null)}
+        />
+      )}
     </View>
   );
 }

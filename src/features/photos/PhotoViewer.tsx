@@ -37,21 +37,48 @@ export function PhotoViewer({ photos, first, onRemove, onClose }: Props) {
   const uri = platform.files.uri(localPath);
   const title = `Photo ${index + 1} of ${photos.length}`;
   const step = (by: number) => photos[index + by] && setIndex(index + by);
-  const share = () => platform.device.shareFile(uri, localPath.endsWith('png') ? 'image/png' : 'image/jpeg');
+  const share = () =>
+    platform.device.shareFile(uri, localPath.endsWith('png') ? 'image/png' : 'image/jpeg');
   const actions = (
     <>
-      <IconButton tone="onControl" icon="export-variant" label="Share photo" onPress={() => notices.attempt(share)} />
-      {onRemove && <IconButton tone="onControl" icon="trash-can-outline" label="Remove photo" onPress={() => setRemoving(true)} />}
+      <IconButton
+        tone="onControl"
+        icon="export-variant"
+        label="Share photo"
+        onPress={() => notices.attempt(share)}
+      />
+      {onRemove && (
+        <IconButton
+          tone="onControl"
+          icon="trash-can-outline"
+          label="Remove photo"
+          onPress={() => setRemoving(true)}
+        />
+      )}
     </>
   );
   const footer = (
     <>
-      <IconButton large tone="onControl" icon="chevron-left" label="Previous photo" disabled={index === 0} onPress={() => step(-1)} />
+      <IconButton
+        large
+        tone="onControl"
+        icon="chevron-left"
+        label="Previous photo"
+        disabled={index === 0}
+        onPress={() => step(-1)}
+      />
       <Text kind="small" tone="onControl" style={{ flex: 1, textAlign: 'center' }}>
         {formatMoment(takenAt)}
         {lat !== undefined && lon !== undefined && `\n${formatCoordinate([lon, lat])}`}
       </Text>
-      <IconButton large tone="onControl" icon="chevron-right" label="Next photo" disabled={index === photos.length - 1} onPress={() => step(1)} />
+      <IconButton
+        large
+        tone="onControl"
+        icon="chevron-right"
+        label="Next photo"
+        disabled={index === photos.length - 1}
+        onPress={() => step(1)}
+      />
     </>
   );
 
@@ -59,8 +86,17 @@ export function PhotoViewer({ photos, first, onRemove, onClose }: Props) {
     <Portal>
       <DarkStage title={title} actions={actions} footer={footer} onClose={onClose}>
         <View style={{ flex: 1 }} onLayout={(event) => setRoom(event.nativeEvent.layout)}>
-          <ResumableZoom key={id} extendGestures onSwipe={(towards) => step({ left: 1, right: -1, up: 0, down: 0 }[towards])}>
-            <Image alt={title} source={{ uri }} allowDownscaling={false} style={fitContainer(width / height || 1, room)} />
+          <ResumableZoom
+            key={id}
+            extendGestures
+            onSwipe={(towards) => step({ left: 1, right: -1, up: 0, down: 0 }[towards])}
+          >
+            <Image
+              alt={title}
+              source={{ uri }}
+              allowDownscaling={false}
+              style={fitContainer(width / height || 1, room)}
+            />
           </ResumableZoom>
         </View>
       </DarkStage>

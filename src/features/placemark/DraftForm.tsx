@@ -35,7 +35,9 @@ interface Props {
 export function DraftForm({ draft, saved, onDone }: Props) {
   const { drafts, layers, notices, platform } = useApp();
   const unkept = useStore(drafts, (state) => state.unkept);
-  const [firstLayer] = useState(() => layers.complete({ name: FIRST_LAYER_NAMES.point, geometryType: 'point' }));
+  const [firstLayer] = useState(() =>
+    layers.complete({ name: FIRST_LAYER_NAMES.point, geometryType: 'point' }),
+  );
   const [chosenLayer, savedLayer] = [useLayer(draft.layerId), useLayer(saved?.layerId)];
   const layer = chosenLayer ?? savedLayer ?? layers.fitting('point') ?? firstLayer;
   const numbered = useMemo(() => layers.nextName(layer), [layers, layer]);
@@ -54,7 +56,8 @@ export function DraftForm({ draft, saved, onDone }: Props) {
     onDone();
   });
   const discard = () => drafts.discard().then(onDone);
-  const close = () => (draft.edited || averaging ? setQuestion('discard') : notices.attempt(discard));
+  const close = () =>
+    draft.edited || averaging ? setQuestion('discard') : notices.attempt(discard);
   useHardwareBack(close, useIsFocused());
 
   const failure = saving.error ?? unkept;
@@ -72,7 +75,12 @@ export function DraftForm({ draft, saved, onDone }: Props) {
   );
 
   return (
-    <Screen kind="form" title={isPoint ? 'Placemark' : capitalised(TYPE_NOUNS[layer.geometryType])} onBack={close} footer={footer}>
+    <Screen
+      kind="form"
+      title={isPoint ? 'Placemark' : capitalised(TYPE_NOUNS[layer.geometryType])}
+      onBack={close}
+      footer={footer}
+    >
       <TextField
         label="Name"
         selectTextOnFocus={draft.name === null}
@@ -90,7 +98,9 @@ export function DraftForm({ draft, saved, onDone }: Props) {
         onChangeText={(note) => drafts.set({ note })}
       />
       {spilt.length > 0 && (
-        <Banner text={`${layer.name} has no field for ${spilt.map(([key]) => key).join(', ')}, so that goes into the note.`} />
+        <Banner
+          text={`${layer.name} has no field for ${spilt.map(([key]) => key).join(', ')}, so that goes into the note.`}
+        />
       )}
       {layer.schema.length > 0 && (
         <Section spaced title="Attributes">
@@ -105,7 +115,9 @@ export function DraftForm({ draft, saved, onDone }: Props) {
           ))}
         </Section>
       )}
-      {question === 'discard' && <DiscardSheet draft={draft} onDiscard={discard} onClose={() => setQuestion(null)} />}
+      {question === 'discard' && (
+        <DiscardSheet draft={draft} onDiscard={discard} onClose={() => setQuestion(null)} />
+      )}
       {question === 'position' && (
         <ConfirmSheet
           title="Save this position?"

@@ -23,12 +23,20 @@ export function DraftLayerAndSymbol({ draft, layer }: { draft: Draft; layer: Lay
   const [sheet, setSheet] = useState<'layer' | 'symbol' | null>(null);
   const close = () => setSheet(null);
   const symbol = symbolOf(draft, layer);
-  const shapeName = useCustomSymbol(symbol.shape)?.name ?? (isShape(symbol.shape) ? symbol.shape : 'circle');
+  const shapeName =
+    useCustomSymbol(symbol.shape)?.name ?? (isShape(symbol.shape) ? symbol.shape : 'circle');
   const strokeName = draft.symbol?.color ? 'own colour' : 'as layer';
 
   const footer = (
     <Row>
-      <Button large grow kind="outline" label="Same as layer" disabled={!draft.symbol} onPress={() => drafts.setSymbol(undefined)} />
+      <Button
+        large
+        grow
+        kind="outline"
+        label="Same as layer"
+        disabled={!draft.symbol}
+        onPress={() => drafts.setSymbol(undefined)}
+      />
       <Button large grow label="Done" onPress={close} />
     </Row>
   );
@@ -52,13 +60,21 @@ export function DraftLayerAndSymbol({ draft, layer }: { draft: Draft; layer: Lay
         leading={<SymbolMark symbol={symbol} type={type} size={20} />}
         onPress={() => setSheet('symbol')}
       />
-      {sheet === 'layer' && <NewLayerSheet type={type} onCreated={({ id }) => drafts.set({ layerId: id })} onClose={close} />}
+      {sheet === 'layer' && (
+        <NewLayerSheet
+          type={type}
+          onCreated={({ id }) => drafts.set({ layerId: id })}
+          onClose={close}
+        />
+      )}
       {sheet === 'symbol' && (
         <Sheet title="Symbol" footer={footer} onClose={close}>
           <SymbolPicker
             symbol={symbol}
             type={type}
-            onChange={(change) => notices.attempt(() => drafts.setSymbol({ ...draft.symbol, ...change }))}
+            onChange={(change) =>
+              notices.attempt(() => drafts.setSymbol({ ...draft.symbol, ...change }))
+            }
             onLeave={close}
           />
         </Sheet>

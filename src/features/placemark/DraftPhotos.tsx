@@ -59,7 +59,10 @@ export function DraftPhotos({ photos }: { photos: readonly Photo[] }) {
         <Banner
           icon="camera-off-outline"
           text={`${refused.refusal} You can still save without a photo.`}
-          action={{ label: 'Open settings', onPress: () => notices.attempt(platform.device.openSystemSettings) }}
+          action={{
+            label: 'Open settings',
+            onPress: () => notices.attempt(platform.device.openSystemSettings),
+          }}
         />
       )}
     </Section>

@@ -32,7 +32,11 @@ export function DraftPosition({ draft: { isNew, doubt }, placing, onAveraging }:
     fix && isNew && !reading.source ? formatDistance(distanceM(fix.at, reading.at), units) : null,
   );
   return (
-    <AveragingCard reading={reading} onAveraged={(mean) => drafts.place(placingOf(mean))} onBusy={onAveraging}>
+    <AveragingCard
+      reading={reading}
+      onAveraged={(mean) => drafts.place(placingOf(mean))}
+      onBusy={onAveraging}
+    >
       {doubt ? <Banner icon="crosshairs-question" text={doubt} /> : null}
       {away ? (
         <Text kind="smallStrong" tone="accent">
@@ -40,10 +44,27 @@ export function DraftPosition({ draft: { isNew, doubt }, placing, onAveraging }:
         </Text>
       ) : null}
       <Row gap="xs">
-        <Button grow kind="text" icon="crosshairs-gps" label="My position" onPress={() => notices.attempt(drafts.placeAtMe)} />
-        <Button grow kind="text" icon="keyboard-outline" label="Type it" onPress={() => setTyping(true)} />
+        <Button
+          grow
+          kind="text"
+          icon="crosshairs-gps"
+          label="My position"
+          onPress={() => notices.attempt(drafts.placeAtMe)}
+        />
+        <Button
+          grow
+          kind="text"
+          icon="keyboard-outline"
+          label="Type it"
+          onPress={() => setTyping(true)}
+        />
       </Row>
-      {typing && <CoordinateSheet onPlace={(at) => drafts.place(pointAt(at))} onClose={() => setTyping(false)} />}
+      {typing && (
+        <CoordinateSheet
+          onPlace={(at) => drafts.place(pointAt(at))}
+          onClose={() => setTyping(false)}
+        />
+      )}
     </AveragingCard>
   );
 }

@@ -38,8 +38,16 @@ export function PlacemarkScreen() {
       {restored ? (
         <EmptyState icon="busy" text="Opening your draft" />
       ) : (
-        <EmptyState icon="map-marker-off-outline" text={open ? 'What you were editing has been deleted.' : 'No placemark is open.'}>
-          {open && <Button label="Discard the changes" onPress={() => notices.attempt(() => drafts.discard().then(goBack))} />}
+        <EmptyState
+          icon="map-marker-off-outline"
+          text={open ? 'What you were editing has been deleted.' : 'No placemark is open.'}
+        >
+          {open && (
+            <Button
+              label="Discard the changes"
+              onPress={() => notices.attempt(() => drafts.discard().then(goBack))}
+            />
+          )}
         </EmptyState>
       )}
     </Screen>

@@ -10,7 +10,14 @@ import { BarButton } from '@ui/BarButton';
 import { openEditor, useStartPlacemark } from './useStartPlacemark';
 
 function PlacemarkButton() {
-  return <BarButton primary icon="map-marker-plus-outline" label="Placemark" onPress={useStartPlacemark()} />;
+  return (
+    <BarButton
+      primary
+      icon="map-marker-plus-outline"
+      label="Placemark"
+      onPress={useStartPlacemark()}
+    />
+  );
 }
 
 function LongPress() {
@@ -30,8 +37,18 @@ function UnsavedBanner() {
   const unsaved = useStore(useApp().drafts, ({ draft }) => draft?.edited);
   if (!useIsFocused() || !unsaved) return null;
   return (
-    <Banner floating icon="map-marker-alert-outline" text="A placemark is not saved yet." action={{ label: 'Continue', onPress: openEditor }} />
+    <Banner
+      floating
+      icon="map-marker-alert-outline"
+      text="A placemark is not saved yet."
+      action={{ label: 'Continue', onPress: openEditor }}
+    />
   );
 }
 
-export const placemarkTool: MapTool = { id: 'placemark', OnMap: LongPress, Banner: UnsavedBanner, Button: PlacemarkButton };
+export const placemarkTool: MapTool = {
+  id: 'placemark',
+  OnMap: LongPress,
+  Banner: UnsavedBanner,
+  Button: PlacemarkButton,
+};

@@ -15,7 +15,15 @@ import { symbolPath } from '@core/model/symbolSet';
 import { MapOverlay } from '@features/map/mapStage';
 import { useApp } from '@features/shell/appContext';
 
-const SHAPE_IMAGES: Record<Exclude<Shape, 'circle'>, number> = { cross, diamond, hexagon, plus, square, star, triangle };
+const SHAPE_IMAGES: Record<Exclude<Shape, 'circle'>, number> = {
+  cross,
+  diamond,
+  hexagon,
+  plus,
+  square,
+  star,
+  triangle,
+};
 const NOTHING = { source: featureSource([]), layers: [] };
 
 export const usePictureIds = () =>

@@ -27,17 +27,44 @@ export function SymbolMark({ symbol: { shape, color }, type = 'point', size = 26
   const custom = useCustomSymbol(shape);
   if (custom && type === 'point') {
     const source = { uri: files.uri(symbolPath(custom.id)) };
-    return <Image aria-hidden alt="" source={source} contentFit="contain" style={{ width: size, height: size }} />;
+    return (
+      <Image
+        aria-hidden
+        alt=""
+        source={source}
+        contentFit="contain"
+        style={{ width: size, height: size }}
+      />
+    );
   }
   const round = { strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-1 -1 26 26">
       {type === 'point' ? (
-        <Polygon points={SHAPES[isShape(shape) ? shape : 'circle']} fill={color} stroke={mapInk.halo} strokeWidth={1.2} {...round} />
+        <Polygon
+          points={SHAPES[isShape(shape) ? shape : 'circle']}
+          fill={color}
+          stroke={mapInk.halo}
+          strokeWidth={1.2}
+          {...round}
+        />
       ) : (
         <>
-          <Polyline points={PATHS[type]} fill="none" stroke={mapInk.halo} strokeWidth={4.5} {...round} />
-          <Polyline points={PATHS[type]} fill={color} fillOpacity={type === 'line' ? 0 : 0.3} stroke={color} strokeWidth={2.8} {...round} />
+          <Polyline
+            points={PATHS[type]}
+            fill="none"
+            stroke={mapInk.halo}
+            strokeWidth={4.5}
+            {...round}
+          />
+          <Polyline
+            points={PATHS[type]}
+            fill={color}
+            fillOpacity={type === 'line' ? 0 : 0.3}
+            stroke={color}
+            strokeWidth={2.8}
+            {...round}
+          />
         </>
       )}
     </Svg>

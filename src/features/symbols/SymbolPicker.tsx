@@ -18,7 +18,13 @@ import { Touch } from '@ui/Touch';
 
 import { SymbolMark } from './SymbolMark';
 
-function Swatches({ label, options, value, onChange, draw }: ChoiceProps<string> & { draw: (value: string) => ReactNode }) {
+function Swatches({
+  label,
+  options,
+  value,
+  onChange,
+  draw,
+}: ChoiceProps<string> & { draw: (value: string) => ReactNode }) {
   const { accent, hairline, tint } = useColours();
   const chosen = { borderColor: accent, borderWidth: 3, backgroundColor: tint };
   return (
@@ -76,7 +82,12 @@ export function SymbolPicker({ symbol, type, onChange, onLeave }: Props) {
         <>
           <Swatches {...shapes} label="Shape" options={SHAPE_OPTIONS} />
           {usable.map(({ id, name, symbols }) => (
-            <Swatches {...shapes} key={id} label={name} options={symbols.map((each) => ({ value: each.id, label: each.name }))} />
+            <Swatches
+              {...shapes}
+              key={id}
+              label={name}
+              options={symbols.map((each) => ({ value: each.id, label: each.name }))}
+            />
           ))}
           <ListRow
             title="Symbol sets"

@@ -36,15 +36,30 @@ export function SymbolSetCard({ set: { id, name, symbols } }: { set: SymbolSet }
             {name}
           </Text>
           <Text kind="small" tone="muted">
-            {symbols.length ? `${formatCount(symbols.length, 'symbol')} · tap one to remove it` : 'No symbols yet'}
+            {symbols.length
+              ? `${formatCount(symbols.length, 'symbol')} · tap one to remove it`
+              : 'No symbols yet'}
           </Text>
         </View>
-        <IconButton icon="pencil-outline" label={`Rename ${name}`} onPress={() => setStep('rename')} />
-        <IconButton icon="trash-can-outline" label={`Delete ${name}`} onPress={() => setStep('delete')} />
+        <IconButton
+          icon="pencil-outline"
+          label={`Rename ${name}`}
+          onPress={() => setStep('rename')}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          label={`Delete ${name}`}
+          onPress={() => setStep('delete')}
+        />
       </Row>
       <View style={styles.symbols}>
         {symbols.map((symbol) => (
-          <Touch key={symbol.id} aria-label={`Remove ${symbol.name}`} onPress={() => setStep(symbol)} style={styles.symbol}>
+          <Touch
+            key={symbol.id}
+            aria-label={`Remove ${symbol.name}`}
+            onPress={() => setStep(symbol)}
+            style={styles.symbol}
+          >
             <SymbolMark symbol={{ shape: symbol.id, color: mapInk.accent }} size={40} />
             <Text kind="caption" numberOfLines={1}>
               {symbol.name}
@@ -52,7 +67,13 @@ export function SymbolSetCard({ set: { id, name, symbols } }: { set: SymbolSet }
           </Touch>
         ))}
       </View>
-      <Button kind="outline" icon="image-plus" label="Add pictures" busy={adding.busy} onPress={adding.submit} />
+      <Button
+        kind="outline"
+        icon="image-plus"
+        label="Add pictures"
+        busy={adding.busy}
+        onPress={adding.submit}
+      />
       {step === 'rename' && (
         <PromptSheet
           title="Rename symbol set"
@@ -68,7 +89,9 @@ export function SymbolSetCard({ set: { id, name, symbols } }: { set: SymbolSet }
           title={`Delete ${step === 'delete' ? name : step.name}?`}
           message="Points that use it stay, and are drawn as circles."
           confirmLabel="Delete"
-          onConfirm={() => (step === 'delete' ? symbolSets.remove(id) : symbolSets.removeSymbol(id, step.id))}
+          onConfirm={() =>
+            step === 'delete' ? symbolSets.remove(id) : symbolSets.removeSymbol(id, step.id)
+          }
           onClose={onClose}
         />
       )}

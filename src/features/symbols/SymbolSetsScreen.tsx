@@ -16,7 +16,12 @@ export function SymbolSetsScreen() {
   const { locked, guard } = useProTool('customSymbols');
   const [naming, setNaming] = useState(false);
   const footer = (
-    <Button large icon={locked ? 'lock-outline' : 'plus'} label="New symbol set" onPress={guard(() => setNaming(true))} />
+    <Button
+      large
+      icon={locked ? 'lock-outline' : 'plus'}
+      label="New symbol set"
+      onPress={guard(() => setNaming(true))}
+    />
   );
   return (
     <Screen title="Symbol sets" footer={footer}>

@@ -141,12 +141,10 @@ export async function openDrafts(stores: Stores, ledger: Ledger, photoFiles: Pho
         const { id, isNew, placing, symbol, mapId, createdAt, doubt } = draft;
         if (doubt) throw new UserError(`${doubt} Confirm it or take it again.`);
         const saved = isNew ? undefined : await features.find(id);
-        const layer = layers.getState().layers[draft.layerId ?? ''] ?? (saved ? layers.get(saved.layerId) : layers.fitting('point'));
-        const { attributes, errors, spilt } = readDraftAttributes(
-          draft,
-          saved,
-          layer,
-        );
+        const layer =
+          layers.getState().layers[draft.layerId ?? ''] ??
+          (saved ? layers.get(saved.layerId) : layers.fitting('point'));
+        const { attributes, errors, spilt } = readDraftAttributes(draft, saved, layer);
         for (const [key, error] of errors) throw new UserError(`${key}: ${error}`);
         const typedName = draft.name?.trim() ?? '';
         const name = typedName && draft.name !== saved?.name ? requireName(typedName) : typedName;
