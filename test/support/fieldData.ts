@@ -3,11 +3,14 @@ import { openApp } from '@state/app';
 
 import { testPlatform } from './platform';
 
-export const point = (lon = 7, lat = 46) => ({ geometry: { type: 'Point', coordinates: [lon, lat] } }) as any;
+export const point = (lon = 7, lat = 46) =>
+  ({ geometry: { type: 'Point', coordinates: [lon, lat] } }) as any;
 
 /** The app on a new phone, or launched again on the phone of an earlier one. */
 export async function launch(before?, plan = 'pro') {
-  const platform = testPlatform(before && { files: before.platform.files, keyValue: before.platform.keyValue });
+  const platform = testPlatform(
+    before && { files: before.platform.files, keyValue: before.platform.keyValue },
+  );
   platform.setPlan(plan as any);
   return { ...(await openApp(platform)), platform };
 }
@@ -18,7 +21,9 @@ export const photoFiles = ({ platform }) =>
 /** Every layer by name, with its features. */
 export function everything(app) {
   const layers = sortBy<any>(Object.values(app.layers.getState().layers), ({ name }) => name);
-  return Promise.all(layers.map(async (layer) => ({ ...layer, features: await app.features.load(layer.id) })));
+  return Promise.all(
+    layers.map(async (layer) => ({ ...layer, features: await app.features.load(layer.id) })),
+  );
 }
 
 /** Sends the app to the background, where it tidies its files, and back. */

@@ -4,7 +4,8 @@ import { symbolPath } from '@core/model/symbolSet';
 import { importCulverts } from '../fixtures/field/culverts';
 import { everything, launch, photoFiles, putAway } from '../support/fieldData';
 
-const layerId = (app, name) => Object.values<any>(app.layers.getState().layers).find((each) => each.name === name).id;
+const layerId = (app, name) =>
+  Object.values<any>(app.layers.getState().layers).find((each) => each.name === name).id;
 const named = async (app, name) => (await app.features.search(name, 1))[0];
 
 /** Typing is acknowledged by the absence of a warning once it has been flushed. */
@@ -41,16 +42,34 @@ const DAY: ((app: any, memory: any) => Promise<unknown>)[] = [
   (_app, memory) => memory.undo(),
   async (app, memory) => {
     const id = layerId(app, 'Culverts');
-    const update = (await app.features.load(id)).map((each) => ({ ...each, attributes: { Size: each.attributes['Diameter (mm)'] } }));
-    memory.undo = await app.features.change(() => ({ update, schemas: { [id]: [{ key: 'Size', type: 'number' }] } }));
+    const update = (await app.features.load(id)).map((each) => ({
+      ...each,
+      attributes: { Size: each.attributes['Diameter (mm)'] },
+    }));
+    memory.undo = await app.features.change(() => ({
+      update,
+      schemas: { [id]: [{ key: 'Size', type: 'number' }] },
+    }));
   },
   (_app, memory) => memory.undo(),
   // Too long for one record, so it is stored in pieces.
-  (app) => app.features.add({ note: 'x'.repeat(320_000), geometry: { type: 'LineString', coordinates: [[7, 46], [8, 47]] } }),
+  (app) =>
+    app.features.add({
+      note: 'x'.repeat(320_000),
+      geometry: {
+        type: 'LineString',
+        coordinates: [
+          [7, 46],
+          [8, 47],
+        ],
+      },
+    }),
   (app) => app.symbolSets.create('Signs'),
   (app) => {
     app.platform.files.outside.set('stop', Buffer.from('PNG'));
-    return app.symbolSets.addImages(app.symbolSets.getState().sets[0].id, [{ uri: 'stop', name: 'Stop.png' }]);
+    return app.symbolSets.addImages(app.symbolSets.getState().sets[0].id, [
+      { uri: 'stop', name: 'Stop.png' },
+    ]);
   },
   async (app) => app.photos.attach((await named(app, 'Line 1')).id, 'trail'),
   typing((drafts) => drafts.start({ at: [7.2, 46.2] })),
@@ -72,11 +91,31 @@ async function seen(app) {
   const saved = JSON.stringify([
     (await everything(app)).map(({ id, name, schema, features }) => [
       [name, schema, tallies[id].count, tallies[id].photos],
-      features.map((each) => [each.name, each.note.slice(0, 20), each.note.length, each.geometry, each.attributes, pictures(each.photos)]),
+      features.map((each) => [
+        each.name,
+        each.note.slice(0, 20),
+        each.note.length,
+        each.geometry,
+        each.attributes,
+        pictures(each.photos),
+      ]),
     ]),
-    app.symbolSets.getState().sets.map(({ name, symbols }) => [name, symbols.map(({ id }) => app.platform.files.stored.get(symbolPath(id)).length)]),
+    app.symbolSets
+      .getState()
+      .sets.map(({ name, symbols }) => [
+        name,
+        symbols.map(({ id }) => app.platform.files.stored.get(symbolPath(id)).length),
+      ]),
   ]);
-  const drafted = JSON.stringify(draft && [draft.name, draft.note, draft.typed, draft.removedPhotoIds.length, pictures(draft.addedPhotos)]);
+  const drafted = JSON.stringify(
+    draft && [
+      draft.name,
+      draft.note,
+      draft.typed,
+      draft.removedPhotoIds.length,
+      pictures(draft.addedPhotos),
+    ],
+  );
   return { saved, drafted, all: saved + drafted, paths: paths.sort() };
 }
 
@@ -115,15 +154,22 @@ test('a kill at any write of a day loses nothing acknowledged and leaves no step
     const { app, count, relaunch } = await faulty((write) => write >= fatal);
     const memory = {};
     let [step, acknowledged] = [0, true];
-    while (count.writes <= fatal) await DAY[step++](app, memory).catch(() => (acknowledged = false));
+    while (count.writes <= fatal)
+      await DAY[step++](app, memory).catch(() => (acknowledged = false));
 
     const reopened = await relaunch();
     const found = await seen(reopened);
     const allowed = expected.slice(acknowledged ? step : step - 1, step + 1);
-    expect({ fatal, step, whole: allowed.some(({ all }) => all === found.all) }).toEqual({ fatal, step, whole: true });
+    expect({ fatal, step, whole: allowed.some(({ all }) => all === found.all) }).toEqual({
+      fatal,
+      step,
+      whole: true,
+    });
 
     // What the killed commit left behind must not count as part of the next one.
-    await reopened.layers.remove((await reopened.layers.create({ name: 'Next', geometryType: 'line' })).id);
+    await reopened.layers.remove(
+      (await reopened.layers.create({ name: 'Next', geometryType: 'line' })).id,
+    );
     await putAway(reopened);
     expect(photoFiles(reopened)).toEqual(found.paths);
     expect((await seen(await launch(reopened))).all).toBe(found.all);
@@ -139,7 +185,10 @@ test('a full disk at any write says so, keeps the draft, and lets the step be do
     // Two steps on from the failure, whatever it left behind has met a later commit.
     for (let more = 2; step < DAY.length && (count.writes <= failing || more-- > 0); step++) {
       const hadDraft = app.drafts.getState().draft !== null;
-      const error = await DAY[step](app, memory).then(() => null, (thrown) => thrown);
+      const error = await DAY[step](app, memory).then(
+        () => null,
+        (thrown) => thrown,
+      );
       if (!error) continue;
       refusals++;
       const found = await seen(app);

@@ -26,9 +26,17 @@ test('a placemark is where the user stood at the first tap, or at the crosshair 
   const app = await onMap();
   app.drafts.start();
   await walk(app, { at: [7.0001, 46] });
-  expect(await app.drafts.save()).toMatchObject({ ...point(), name: 'Placemark 1', accuracyM: 4, positionSource: 'Internal GPS' });
+  expect(await app.drafts.save()).toMatchObject({
+    ...point(),
+    name: 'Placemark 1',
+    accuracyM: 4,
+    positionSource: 'Internal GPS',
+  });
 
-  app.mapView.cameraMoved({ centre: [8, 47], zoom: 15, bearingDeg: 0 }, { byUser: true, settled: true });
+  app.mapView.cameraMoved(
+    { centre: [8, 47], zoom: 15, bearingDeg: 0 },
+    { byUser: true, settled: true },
+  );
   app.drafts.start();
   const second = await app.drafts.save();
   expect(second).toMatchObject({ ...point(8, 47), name: 'Placemark 2' });
@@ -54,7 +62,14 @@ test('a coarse or stale fix is saved only once it is confirmed or taken again', 
 
 test('photos are upright JPEGs with their time and place, ten at most', async () => {
   const app = await onMap();
-  const exif = { DateTimeOriginal: '2026:05:14 09:30:00', OffsetTimeOriginal: '-03:00', GPSLatitude: 33.5, GPSLatitudeRef: 'S', GPSLongitude: -70.25, GPSLongitudeRef: 'W' };
+  const exif = {
+    DateTimeOriginal: '2026:05:14 09:30:00',
+    OffsetTimeOriginal: '-03:00',
+    GPSLatitude: 33.5,
+    GPSLatitudeRef: 'S',
+    GPSLongitude: -70.25,
+    GPSLongitudeRef: 'W',
+  };
   app.drafts.start();
   await app.drafts.addTakenPhoto({ uri: 'x'.repeat(50_000) });
   await expect(app.drafts.addTakenPhoto({ uri: 'broken' })).rejects.toThrow('could not be read');
@@ -65,12 +80,26 @@ test('photos are upright JPEGs with their time and place, ten at most', async ()
 
   const { photos } = (await app.drafts.save())!;
   expect(photoFiles(app)).toHaveLength(10);
-  expect(photos[0]).toMatchObject({ width: 2560, height: 1920, lon: 7, lat: 46, takenAt: Date.now() });
-  expect(photos[1]).toMatchObject({ lon: -70.25, lat: -33.5, takenAt: Date.parse('2026-05-14T12:30Z') });
-  const [taken, picked] = photos.map(({ localPath }) => app.platform.files.stored.get(localPath)!.toString('latin1'));
+  expect(photos[0]).toMatchObject({
+    width: 2560,
+    height: 1920,
+    lon: 7,
+    lat: 46,
+    takenAt: Date.now(),
+  });
+  expect(photos[1]).toMatchObject({
+    lon: -70.25,
+    lat: -33.5,
+    takenAt: Date.parse('2026-05-14T12:30Z'),
+  });
+  const [taken, picked] = photos.map(({ localPath }) =>
+    app.platform.files.stored.get(localPath)!.toString('latin1'),
+  );
   expect(taken.match(/x{100,}/)?.[0]).toHaveLength(50_000);
   const gps = piexif.load(picked).GPS!;
-  expect([1, 3].map((ref) => piexif.GPSHelper.dmsRationalToDeg(gps[ref + 1], gps[ref]))).toEqual([-33.5, -70.25]);
+  expect([1, 3].map((ref) => piexif.GPSHelper.dmsRationalToDeg(gps[ref + 1], gps[ref]))).toEqual([
+    -33.5, -70.25,
+  ]);
 });
 
 test('unsaved work is never replaced by another draft, and can be discarded on a full disk', async () => {
@@ -89,7 +118,11 @@ test('unsaved work is never replaced by another draft, and can be discarded on a
 test('attributes are checked as they are saved, and none is lost by a change of layer', async () => {
   const app = await launch();
   const [feature] = await app.features.load((await importCulverts(app, 1)).id);
-  const other = await app.layers.create({ name: 'Pipes', geometryType: 'point', schema: [{ key: 'Diameter (mm)', type: 'text' }] });
+  const other = await app.layers.create({
+    name: 'Pipes',
+    geometryType: 'point',
+    schema: [{ key: 'Diameter (mm)', type: 'text' }],
+  });
   app.drafts.edit(feature);
   app.drafts.type('Diameter (mm)', 'wide');
   await expect(app.drafts.save()).rejects.toThrow('Diameter (mm): Type a number');
@@ -101,7 +134,10 @@ test('attributes are checked as they are saved, and none is lost by a change of 
   app.drafts.edit(edited);
   app.drafts.set({ layerId: other.id });
   const moved = (await app.drafts.save())!;
-  expect([moved.attributes, moved.note]).toEqual([{ 'Diameter (mm)': '450.5' }, `${feature.note}\nCondition: Good`]);
+  expect([moved.attributes, moved.note]).toEqual([
+    { 'Diameter (mm)': '450.5' },
+    `${feature.note}\nCondition: Good`,
+  ]);
 });
 
 test('undo brings back a feature with its photos, but never overwrites later work', async () => {
@@ -118,7 +154,9 @@ test('undo brings back a feature with its photos, but never overwrites later wor
   await expect(unrename()).rejects.toThrow('changes since');
 
   await app.features.load(layerId);
-  const unschema = await app.features.change(() => ({ schemas: { [layerId]: [{ key: 'Age', type: 'number' }] } }));
+  const unschema = await app.features.change(() => ({
+    schemas: { [layerId]: [{ key: 'Age', type: 'number' }] },
+  }));
   await app.features.add({ ...point(), attributes: { Age: 4 } });
   await expect(unschema()).rejects.toThrow('changes since');
 
@@ -130,20 +168,45 @@ test('undo brings back a feature with its photos, but never overwrites later wor
 
 test('a drawn feature goes to the layer of its type that was last used, which is then shown', async () => {
   const app = await launch();
-  const line = { geometry: { type: 'LineString', coordinates: [[7, 46], [8, 46]] } } as any;
+  const line = {
+    geometry: {
+      type: 'LineString',
+      coordinates: [
+        [7, 46],
+        [8, 46],
+      ],
+    },
+  } as any;
   const imported = await importCulverts(app, 2);
   await app.features.add(point());
   await app.features.add(line);
-  const ditches = await app.layers.create({ name: 'Ditches', geometryType: 'line', visible: false });
+  const ditches = await app.layers.create({
+    name: 'Ditches',
+    geometryType: 'line',
+    visible: false,
+  });
   await app.features.add(line);
-  await expect(app.features.add(line, imported.id)).rejects.toThrow('“Culverts” holds only points.');
-  expect((await everything(app)).map(({ features }) => features.at(-1).name)).toEqual(['Culvert 2', 'Ditch 1', 'Line 1', 'Placemark 1']);
+  await expect(app.features.add(line, imported.id)).rejects.toThrow(
+    '“Culverts” holds only points.',
+  );
+  expect((await everything(app)).map(({ features }) => features.at(-1).name)).toEqual([
+    'Culvert 2',
+    'Ditch 1',
+    'Line 1',
+    'Placemark 1',
+  ]);
   expect(app.layers.get(ditches.id).visible).toBe(true);
 });
 
 test('deleting a map keeps its features, unlinked', async () => {
   const first = await launch();
-  await first.library.add({ id: 'sheet', source: 'import', name: 'Sheet', fileType: 'geotiff', state: 'ready' });
+  await first.library.add({
+    id: 'sheet',
+    source: 'import',
+    name: 'Sheet',
+    fileType: 'geotiff',
+    state: 'ready',
+  });
   first.mapView.open('sheet');
   const { id, mapId } = await first.features.add(point());
   expect(mapId).toBe('sheet');
@@ -157,7 +220,8 @@ test('a tap takes the nearest shown feature, and steps through those on one spot
   const add = async (lon) => (await app.features.add(point(lon))).id;
   const [one, two, apart] = [await add(7), await add(7), await add(7.0004)];
   const [{ id: layerId }] = await everything(app);
-  const tapped = (lon) => app.selection.tap([lon, 46], 'point') && app.selection.getState().featureId;
+  const tapped = (lon) =>
+    app.selection.tap([lon, 46], 'point') && app.selection.getState().featureId;
   expect([7, 7, 7, 7.0003, 7.002].map(tapped)).toEqual([one, two, one, apart, false]);
   await app.features.change(() => ({ remove: [apart] }));
   expect(app.mapView.getState().tool).toBeNull();
@@ -165,29 +229,36 @@ test('a tap takes the nearest shown feature, and steps through those on one spot
   expect(tapped(7)).toBe(false);
 });
 
-test.each(['free', 'plus'])('custom symbols and schemas are refused on %s, and what was made stays', async (plan) => {
-  const pro = await launch();
-  const set = await pro.symbolSets.create('Signs');
-  pro.platform.files.outside.set('stop', Buffer.from('PNG'));
-  const images = [
-    { uri: 'huge', name: 'Huge.png', sizeBytes: 9e7 },
-    { uri: 'stop', name: 'Stop.png', sizeBytes: 3 },
-  ];
-  await expect(pro.symbolSets.addImages(set.id, images)).rejects.toThrow('“Huge.png” was not added.');
-  const [{ id: shape, name }] = pro.symbolSets.getState().sets[0].symbols;
-  expect(name).toBe('Stop');
-  const [styled, plain] = [await importCulverts(pro, 1), await importCulverts(pro, 1)];
-  await pro.layers.restyle(styled.id, { symbol: { shape } });
+test.each(['free', 'plus'])(
+  'custom symbols and schemas are refused on %s, and what was made stays',
+  async (plan) => {
+    const pro = await launch();
+    const set = await pro.symbolSets.create('Signs');
+    pro.platform.files.outside.set('stop', Buffer.from('PNG'));
+    const images = [
+      { uri: 'huge', name: 'Huge.png', sizeBytes: 9e7 },
+      { uri: 'stop', name: 'Stop.png', sizeBytes: 3 },
+    ];
+    await expect(pro.symbolSets.addImages(set.id, images)).rejects.toThrow(
+      '“Huge.png” was not added.',
+    );
+    const [{ id: shape, name }] = pro.symbolSets.getState().sets[0].symbols;
+    expect(name).toBe('Stop');
+    const [styled, plain] = [await importCulverts(pro, 1), await importCulverts(pro, 1)];
+    await pro.layers.restyle(styled.id, { symbol: { shape } });
 
-  const app = await launch(pro, plan);
-  await expect(app.symbolSets.create('More')).rejects.toThrow(PlanError);
-  await expect(app.symbolSets.addImages(set.id, images)).rejects.toThrow(PlanError);
-  await expect(app.layers.restyle(plain.id, { symbol: { shape } })).rejects.toThrow(PlanError);
-  await expect(app.features.change(() => ({ schemas: { [plain.id]: [] } }))).rejects.toThrow(PlanError);
-  app.drafts.start({ at: [7, 46] });
-  expect(() => app.drafts.setSymbol({ shape })).toThrow(PlanError);
-  await app.layers.restyle(styled.id, { symbol: { size: 26 } });
-  expect(app.layers.get(styled.id).symbol).toMatchObject({ shape, size: 26 });
-  await app.symbolSets.remove(set.id);
-  expect(await app.platform.files.list('symbols')).toEqual([]);
-});
+    const app = await launch(pro, plan);
+    await expect(app.symbolSets.create('More')).rejects.toThrow(PlanError);
+    await expect(app.symbolSets.addImages(set.id, images)).rejects.toThrow(PlanError);
+    await expect(app.layers.restyle(plain.id, { symbol: { shape } })).rejects.toThrow(PlanError);
+    await expect(app.features.change(() => ({ schemas: { [plain.id]: [] } }))).rejects.toThrow(
+      PlanError,
+    );
+    app.drafts.start({ at: [7, 46] });
+    expect(() => app.drafts.setSymbol({ shape })).toThrow(PlanError);
+    await app.layers.restyle(styled.id, { symbol: { size: 26 } });
+    expect(app.layers.get(styled.id).symbol).toMatchObject({ shape, size: 26 });
+    await app.symbolSets.remove(set.id);
+    expect(await app.platform.files.list('symbols')).toEqual([]);
+  },
+);

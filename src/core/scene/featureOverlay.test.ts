@@ -10,32 +10,65 @@ import { styleErrors } from '../../../test/support/style';
 import { featureLayers, featureSource, labelZoom, selectionOverlay } from './featureOverlay';
 import { labelText } from './labels';
 
-const look = { geometryType: 'point', shape: 'star', color: '#B8430B', size: 18, labelsFromZoom: 0, pictureIds: ['sign'] } as const;
-const feature = (type, coordinates) => ({ id: 'a', name: 'Gate', attributes: { Width: 3 }, geometry: { type, coordinates } }) as any;
+const look = {
+  geometryType: 'point',
+  shape: 'star',
+  color: '#B8430B',
+  size: 18,
+  labelsFromZoom: 0,
+  pictureIds: ['sign'],
+} as const;
+const feature = (type, coordinates) =>
+  ({ id: 'a', name: 'Gate', attributes: { Width: 3 }, geometry: { type, coordinates } }) as any;
 const drawn = (source) => source.data.features[0];
 
 test('every kind of layer, and the selection, make a valid style', () => {
-  const [point, line] = [feature('Point', [7, 46]), feature('LineString', [[7, 46], [8, 46]])];
+  const [point, line] = [
+    feature('Point', [7, 46]),
+    feature('LineString', [
+      [7, 46],
+      [8, 46],
+    ]),
+  ];
   const overlays = (['point', 'line', 'polygon'] as const).map((geometryType, index) => ({
     id: geometryType,
     source: featureSource([point]),
     layers: featureLayers(geometryType, { ...look, geometryType }, index ? ['a'] : [], mapInk),
   }));
-  expect(styleErrors(...overlays, selectionOverlay(point, mapInk), selectionOverlay(line, mapInk))).toEqual([]);
+  expect(
+    styleErrors(...overlays, selectionOverlay(point, mapInk), selectionOverlay(line, mapInk)),
+  ).toEqual([]);
 });
 
 test('a point is drawn by exactly one mark, a circle if its symbol is gone, and none once outdated', () => {
   const layers = featureLayers('x', { ...look, labelsFromZoom: null }, ['old'], mapInk);
   const marks = (properties) =>
-    layers.filter(({ filter }: any) => featureFilter(filter, 'filter').filter({ zoom: 10 }, { type: 1, properties })).map(({ id }) => id);
-  expect([{}, { shape: 'circle' }, { shape: 'sign' }, { shape: 'deleted' }, { id: 'old' }].map((own) => marks({ id: 'a', ...own }))).toEqual([
-    ['x/shapes'], ['x/dots'], ['x/pictures'], ['x/dots'], [],
-  ]);
+    layers
+      .filter(({ filter }: any) =>
+        featureFilter(filter, 'filter').filter({ zoom: 10 }, { type: 1, properties }),
+      )
+      .map(({ id }) => id);
+  expect(
+    [{}, { shape: 'circle' }, { shape: 'sign' }, { shape: 'deleted' }, { id: 'old' }].map((own) =>
+      marks({ id: 'a', ...own }),
+    ),
+  ).toEqual([['x/shapes'], ['x/dots'], ['x/pictures'], ['x/dots'], []]);
 });
 
 test('a source carries the chosen label, and lines that cross the antimeridian unbroken', () => {
-  const line = feature('LineString', [[179, 0], [-179, 0]]);
-  expect(drawn(featureSource([line], 'Width'))).toMatchObject({ properties: { label: '3' }, geometry: { coordinates: [[179, 0], [181, 0]] } });
+  const line = feature('LineString', [
+    [179, 0],
+    [-179, 0],
+  ]);
+  expect(drawn(featureSource([line], 'Width'))).toMatchObject({
+    properties: { label: '3' },
+    geometry: {
+      coordinates: [
+        [179, 0],
+        [181, 0],
+      ],
+    },
+  });
   expect(drawn(featureSource([line])).properties).toEqual({ id: 'a', label: 'Gate' });
 });
 
