@@ -2,7 +2,7 @@ import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { encode } from 'fast-png';
+import { PNG } from 'pngjs';
 
 import { SHAPES } from '@core/features/symbols';
 import { SHAPE_PX } from '@core/scene/featureOverlay';
@@ -40,6 +40,8 @@ export async function build(out: string): Promise<void> {
       const centre: Point = [(pixel % SIDE_PX) + 0.5, Math.floor(pixel / SIDE_PX) + 0.5];
       data[4 * pixel + 3] = 255 * (EDGE + signedDistance(centre, ring) / RANGE_PX);
     }
-    writeFileSync(target, encode({ width: SIDE_PX, height: SIDE_PX, data }));
+    const image = new PNG({ width: SIDE_PX, height: SIDE_PX });
+    image.data.set(data);
+    writeFileSync(target, PNG.sync.write(image));
   }
 }
