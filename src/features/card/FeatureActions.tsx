@@ -5,7 +5,6 @@ import { anchorOf } from '@core/features/geometry';
 import type { Feature } from '@core/model/feature';
 import { useGoTo } from '@features/compass/useGoTo';
 import { useFormatCoordinate } from '@features/coordinates/useFormatCoordinate';
-import { ExportSheet } from '@features/exchange/ExportSheet';
 import { featureTitle } from '@features/layers/labels';
 import { useEditShape } from '@features/measure/useEditShape';
 import { useOpenDraft } from '@features/placemark/useStartPlacemark';
@@ -83,9 +82,6 @@ export function FeatureActions({ feature }: { feature: Feature }) {
             },
           ]}
         />
-      )}
-      {sheet === 'export' && (
-        <ExportSheet subject={{ kind: 'features', layerId, featureIds: [id] }} onClose={close} />
       )}
     </Row>
   );

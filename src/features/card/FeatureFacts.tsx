@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { attributeOf, attributeText } from '@core/features/attributes';
-import { anchorOf, vertexCount } from '@core/features/geometry';
+import { vertexCount } from '@core/features/geometry';
 import { readingAt } from '@core/features/placing';
 import { geometryAreaM2, geometryLengthM } from '@core/geo/measure';
 import type { Feature, Geometry } from '@core/model/feature';
@@ -16,7 +16,6 @@ import { useFormatCoordinate } from '@features/coordinates/useFormatCoordinate';
 import { describeReading } from '@features/gps/labels';
 import { formatMoment } from '@features/layers/labels';
 import { PhotoTiles } from '@features/photos/PhotoTiles';
-import { WordAddressLine } from '@features/search/WordAddressLine';
 import { useUnits } from '@features/settings/useUnits';
 import { Details } from '@ui/Details';
 import { type Figure, Figures } from '@ui/Figures';
@@ -71,7 +70,6 @@ export function FeatureFacts({ feature, layer }: { feature: Feature; layer: Laye
           ['Recorded', formatMoment(createdAt)],
         ]}
       />
-      {isPoint && <WordAddressLine at={anchorOf(geometry)} />}
     </>
   );
 }
