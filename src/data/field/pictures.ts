@@ -11,13 +11,13 @@ const HEADER_BYTES = 32_768;
 
 type Tools = Pick<Platform, 'pictures' | 'files'>;
 
-function scaled({ width, height }: Size, longestPx: number, mostScale: number): Size {
+export function scaled({ width, height }: Size, longestPx: number, mostScale: number): Size {
   const scale = Math.min(mostScale, longestPx / Math.max(width, height));
   const side = (px: number) => Math.max(1, Math.round(px * scale));
   return { width: side(width), height: side(height) };
 }
 
-async function redrawInto(
+export async function redrawInto(
   { pictures, files }: Tools,
   uri: string,
   path: string,

@@ -92,7 +92,7 @@ export function PhotoViewer({ photos, first, onRemove, onClose }: Props) {
             onSwipe={(towards) => step({ left: 1, right: -1, up: 0, down: 0 }[towards])}
           >
             <Image
-              alt={title}
+              accessibilityLabel={title}
               source={{ uri }}
               allowDownscaling={false}
               style={fitContainer(width / height || 1, room)}
