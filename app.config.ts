@@ -41,6 +41,8 @@ const config: ExpoConfig = {
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [
+    // First, because a plugin's changes are made after those of the plugins below it.
+    './plugins/withoutUnusedAbilities.ts',
     'expo-router',
     'expo-localization',
     '@maplibre/maplibre-react-native',

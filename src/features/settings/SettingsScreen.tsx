@@ -1,3 +1,4 @@
+import { AboutSection } from '@features/about/AboutSection';
 import { AccountSection } from '@features/account/AccountSection';
 import { BackupSection } from '@features/backup/BackupSection';
 import { ExportAllSection } from '@features/exchange/ExportAllSection';
@@ -18,6 +19,7 @@ export function SettingsScreen() {
       <StorageSection />
       <ExportAllSection />
       <SupportSection />
+      <AboutSection />
     </Screen>
   );
 }
