@@ -5,7 +5,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
-import { chromium, type Browser } from '@playwright/test';
+import { chromium, type CDPSession } from '@playwright/test';
 import { WebSocketServer, type WebSocket } from 'ws';
 
 import type { Encoding, Packet, Piece } from '@core/engine/protocol';
@@ -39,8 +39,8 @@ function carryPackets(socket: WebSocket, onPacket: (packet: Packet) => void) {
 }
 
 /** Gives the page what react-native-webview does. It runs before the page's policy applies. */
-const webViewShim = (address: string) => `
-  const socket = new WebSocket('ws://${address}');
+const WEB_VIEW_SHIM = `
+  const socket = new WebSocket('ws://' + location.host + location.pathname);
   const opened = new Promise((resolve) => socket.addEventListener('open', resolve));
   const send = (${carryPackets})(socket, (data) =>
     document.dispatchEvent(new MessageEvent('message', { data })));
@@ -49,7 +49,8 @@ const webViewShim = (address: string) => `
   };`;
 
 export interface ChromiumEngines {
-  browser: Browser;
+  /** The browser's DevTools session, for measuring. */
+  devTools: CDPSession;
   /** `setUp` is a script that runs in each page before the engine's own. */
   host(encoding?: Encoding, setUp?: string): EngineHost;
   close(): Promise<void>;
@@ -60,12 +61,20 @@ export async function launchEngines(): Promise<ChromiumEngines> {
   await build(GENERATED);
   const html = await readFile(path.join(GENERATED, 'engine.html'));
   const browser = await chromium.launch({ executablePath: chromiumPath() });
-  const server = createServer((_, reply) => reply.setHeader('Content-Type', 'text/html').end(html));
-  const awaited = new Map<string, (socket: WebSocket) => void>();
-  new WebSocketServer({ server }).on('connection', (socket, { url = '' }) => {
+  const devTools = await browser.newBrowserCDPSession();
+  const pages = new Map<string | undefined, { setUp: string; connect(socket: WebSocket): void }>();
+
+  const server = createServer(({ url }, reply) => {
+    const page = pages.get(url);
+    if (!page) return void reply.writeHead(404).end();
+    reply.setHeader('Content-Type', 'text/html; charset=utf-8');
+    reply.write(`<!doctype html><script>{${WEB_VIEW_SHIM}${page.setUp}}</script>`);
+    reply.end(html);
+  });
+  new WebSocketServer({ server }).on('connection', (socket, { url }) => {
     socket.on('error', () => socket.terminate());
-    (awaited.get(url) ?? (() => socket.terminate()))(socket);
-    awaited.delete(url);
+    pages.get(url)?.connect(socket);
+    if (!pages.delete(url)) socket.terminate();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
@@ -74,27 +83,24 @@ export async function launchEngines(): Promise<ChromiumEngines> {
     View: () => null,
     open({ onPacket, onGone }) {
       const secret = `/${randomUUID()}`;
-      const address = `127.0.0.1:${(server.address() as AddressInfo).port}${secret}`;
       let send: ((packet: Packet) => void) | undefined;
-      awaited.set(secret, (socket) => {
-        send = carryPackets(socket.on('close', onGone), onPacket);
+      pages.set(secret, {
+        setUp,
+        connect: (socket) => (send = carryPackets(socket.on('close', onGone), onPacket)),
       });
-      const opening = browser.newPage();
-      opening
-        .then(async (page) => {
-          await page.on('crash', onGone).addInitScript(webViewShim(address) + setUp);
-          await page.goto(`http://${address}`);
-        })
-        .catch(onGone);
+      // Not as one of Playwright's pages, for which it would be sent a copy of every frame.
+      const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}${secret}`;
+      const opening = devTools.send('Target.createTarget', { url });
+      opening.catch(onGone);
       return {
         send: (packet) => send?.(packet),
-        close: () => void opening.then((page) => page.close()).catch(onGone),
+        close: () => void opening.then((page) => devTools.send('Target.closeTarget', page)).catch(onGone),
       };
     },
   });
 
   return {
-    browser,
+    devTools,
     host,
     async close() {
       await browser.close();
