@@ -1,34 +1,20 @@
-/** The functions of ./assembly, where each is described. Every argument is an address or a count. */
-interface Exports {
-  memory: WebAssembly.Memory;
-  warp(
-    tile: number,
-    size: number,
-    mesh: number,
-    cells: number,
-    rows: number,
-    width: number,
-    height: number,
-  ): void;
-  halve(tile: number, size: number, out: number): void;
-  coverage(tile: number, size: number): number;
-  encodeScan(
-    pixels: number,
-    width: number,
-    height: number,
-    tables: number,
-    work: number,
-    out: number,
-  ): number;
-  decodeLzw(
-    input: number,
-    length: number,
-    bit: number,
-    output: number,
-    wanted: number,
-    result: number,
-  ): void;
-}
+type Kernel =
+  | 'accumulate'
+  | 'coverage'
+  | 'decodeLzw'
+  | 'encodeScan'
+  | 'halve'
+  | 'inflate'
+  | 'interleave'
+  | 'lookUp'
+  | 'narrow'
+  | 'placeQuarter'
+  | 'toPalette'
+  | 'unpackBits'
+  | 'warp';
+
+/** The functions of ./assembly, where each is described. They take addresses and counts. */
+type Exports = Record<Kernel, (...values: number[]) => number> & { memory: WebAssembly.Memory };
 
 export interface Kernels<Area extends string> {
   run: Exports;

@@ -47,7 +47,7 @@ function asSingleRows(image: TiffImage): TiffImage {
 function checkSamples({ bits, format }: TiffImage, depths: number[]): void {
   if (depths.some((depth) => depth !== bits)) throw unsupported('bands of different depths');
   if (format > FORMAT.float) throw unsupported('complex numbers');
-  if (format === FORMAT.float ? ![16, 32, 64].includes(bits) : bits > 32) {
+  if (format === FORMAT.float ? ![16, 32, 64].includes(bits) : bits > 16 && bits !== 32) {
     throw unsupported(`${bits}-bit numbers`);
   }
 }

@@ -1,4 +1,5 @@
 import type { Bytes } from '@engine/job';
+import type { Kernels } from '@engine/kernels/kernels';
 
 import { FORMAT, type TiffImage } from './image';
 
@@ -32,13 +33,10 @@ export function viewOf(
   return Kind && new Kind(bytes.buffer, bytes.byteOffset, bytes.length / (bits / 8));
 }
 
-function accumulate(values: Numbers, run: number, step: number): void {
+function accumulateWords(words: Numbers | BigUint64Array, run: number, step: number): void {
+  const values = words as Numbers; // adding works alike for either kind
   for (let start = 0; start < values.length; start += run) {
-    for (let band = 0; band < step; band++) {
-      for (let at = start + band, sum = 0; at < start + run; at += step) {
-        values[at] = sum = (sum + values[at]!) | 0;
-      }
-    }
+    for (let at = start + step; at < start + run; at++) values[at]! += values[at - step]!;
   }
 }
 
@@ -66,56 +64,40 @@ function regroupFloatBytes(bytes: Bytes, runBytes: number, size: number): void {
   }
 }
 
-/** Samples that do not fill whole bytes, highest bit first; each run starts on a byte. */
-function unpackBits(bytes: Bytes, runBytes: number, run: number, bits: number): Numbers {
-  const values = new (bits < 8 ? Uint8Array : Uint32Array)((bytes.length / runBytes) * run);
-  for (let start = 0, out = 0; start < bytes.length; start += runBytes) {
-    for (let index = 0, bit = start * 8; index < run; index++) {
-      let value = 0;
-      for (const end = bit + bits; bit < end; bit++) {
-        value = (value << 1) | ((bytes[bit >> 3]! >> (~bit & 7)) & 1);
-      }
-      values[out++] = value;
-    }
-  }
-  return values;
-}
-
 function fromHalfFloat(half: number): number {
   const [exponent, fraction] = [(half >> 10) & 31, (half & 1023) / 1024];
   const size = exponent ? (1 + fraction) * 2 ** (exponent - 15) : fraction * 2 ** -14;
   return exponent === 31 ? NaN : half >> 15 ? -size : size;
 }
 
+export const isPacked = ({ bits }: TiffImage): boolean => bits % 8 > 0;
+
 /**
- * Turns unpacked bytes into samples, in place where it can. They come as runs, each one row of
- * one block, with `step` samples to a pixel.
+ * Gives a function that turns unpacked bytes into samples: in place or, for packed ones, in `spread`.
+ * The bytes come as runs, each one row of one block, with `step` samples to a pixel.
  */
-export function toNumbers(
-  image: TiffImage,
-  predictor: number,
-  bytes: Bytes,
-  step: number,
-): Numbers {
+export function numberReader(image: TiffImage, predictor: number, step: number, kernels: Kernels<never>) {
   const { bits } = image;
   const run = image.blockWidth * step;
   const runBytes = Math.ceil((run * bits) / 8);
-  if (![8, 16, 32, 64].includes(bits)) return unpackBits(bytes, runBytes, run, bits);
+  const bytewise = predictor === PREDICTOR.floatBytes || (predictor === PREDICTOR.differences && bits === 8);
 
-  const unsigned = viewOf({ format: FORMAT.unsigned, bits }, bytes);
-  if (predictor === PREDICTOR.floatBytes) {
-    accumulate(bytes, runBytes, step);
-    regroupFloatBytes(bytes, runBytes, bits / 8);
-  } else if (!image.littleEndian && bits > 8) {
-    swapBytes(bytes, bits / 8);
-  }
-  if (predictor === PREDICTOR.differences) {
-    if (unsigned) accumulate(unsigned, run, step);
-    else {
-      const words = new BigUint64Array(bytes.buffer, bytes.byteOffset, bytes.length / 8);
-      for (let at = 0; at < words.length; at++)
-        if (at % run >= step) words[at]! += words[at - step]!;
+  return (bytes: Bytes, spread: Bytes): Numbers => {
+    const { buffer, byteOffset, length } = bytes;
+    for (let index = 0; index < length / runBytes && (bytewise || isPacked(image)); index++) {
+      const at = byteOffset + index * runBytes;
+      if (bytewise) kernels.run.accumulate(at, runBytes, step);
+      else kernels.run.unpackBits(at, run, bits, spread.byteOffset + index * run * 2);
     }
-  }
-  return viewOf(image, bytes) ?? Float32Array.from(unsigned!, fromHalfFloat);
+    if (isPacked(image)) return new Uint16Array(buffer, spread.byteOffset, spread.length / 2);
+    if (bits === 8) return viewOf(image, bytes)!;
+
+    if (predictor === PREDICTOR.floatBytes) regroupFloatBytes(bytes, runBytes, bits / 8);
+    else if (!image.littleEndian) swapBytes(bytes, bits / 8);
+    const words = viewOf({ format: FORMAT.unsigned, bits }, bytes);
+    if (predictor === PREDICTOR.differences) {
+      accumulateWords(words ?? new BigUint64Array(buffer, byteOffset, length / 8), run, step);
+    }
+    return viewOf(image, bytes) ?? Float32Array.from(words!, fromHalfFloat);
+  };
 }

@@ -1,16 +1,20 @@
 import { rgb } from 'geotiff';
 
-import { opaque, type Line, type Paint } from './colour';
+import { wordsOf } from '@engine/kernels/kernels';
+
+import { opaque, type Line, type Paint, type PaintKernels } from './colour';
 import type { Colouring } from './look';
 import type { Numbers } from './numbers';
 import { reliefPainter } from './relief';
 import type { Span } from './statistics';
 
-function tablePainter(table: Int32Array, noData: number): Paint {
-  const colours = table.map((colour, value) => (value === noData ? 0 : colour));
+function tablePainter({ run, areas }: PaintKernels, colours: Int32Array, noData: number): Paint {
+  wordsOf(areas.colours).set(colours.map((colour, value) => (value === noData ? 0 : colour)));
   return (lines, out) => {
     const { values, step } = lines[0]!;
-    for (let x = 0, at = 0; x < out.length; x++, at += step) out[x] = colours[values[at]!]!;
+    const size = values.BYTES_PER_ELEMENT;
+    const mask = size === 1 ? 0xff : 0xffff;
+    run.lookUp(values.byteOffset, step * size, mask, areas.colours.byteOffset, out.byteOffset, out.length);
   };
 }
 
@@ -18,15 +22,11 @@ function tablePainter(table: Int32Array, noData: number): Paint {
 const threeOf = (lines: Line[]) =>
   [0, 1, 2].map((band) => (lines[band] ?? lines[0]!).values) as [Numbers, Numbers, Numbers];
 
-function bytesPainter(noData: number): Paint {
+function bytesPainter({ run }: PaintKernels, noData: number): Paint {
   const gap = noData === (noData & 255) ? opaque(noData, noData, noData) : 0;
   return (lines, out) => {
-    const [reds, greens, blues] = threeOf(lines);
-    const { step } = lines[0]!;
-    for (let x = 0, at = 0; x < out.length; x++, at += step) {
-      const colour = opaque(reds[at]!, greens[at]!, blues[at]!);
-      out[x] = colour === gap ? 0 : colour;
-    }
+    const starts = lines.map(({ values }) => values.byteOffset);
+    run.interleave(...starts, lines[0]!.step, gap, out.byteOffset, out.length);
   };
 }
 
@@ -63,12 +63,12 @@ const modelPainter =
   };
 
 /** `shrink` is how many of the sheet's own pixels lie across one of those painted. */
-export function painterFor(colouring: Colouring, shrink: number, noData = NaN): Paint {
+export function painterFor(kernels: PaintKernels, colouring: Colouring, shrink: number, noData = NaN): Paint {
   switch (colouring.kind) {
     case 'table':
-      return tablePainter(colouring.colours, noData);
+      return tablePainter(kernels, colouring.colours, noData);
     case 'bytes':
-      return bytesPainter(noData);
+      return bytesPainter(kernels, noData);
     case 'stretched':
       return stretchPainter(colouring.spans, noData);
     case 'relief':

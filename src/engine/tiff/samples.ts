@@ -1,15 +1,17 @@
 import type { Bytes, InputFile } from '@engine/job';
+import { createKernels } from '@engine/kernels/kernels';
 
 import { blockFetcher } from './blocks';
 import { codecOf } from './codecs';
-import type { Line } from './colour';
+import type { Modules } from './codecs/codec';
+import { paintAreas, type Line } from './colour';
 import { blame, damaged } from './errors';
 import { bandsInBlock, blocksAcross, blocksDown, type TiffImage } from './image';
-import { toNumbers, viewOf } from './numbers';
+import { isPacked, numberReader, viewOf } from './numbers';
 
 export interface Access {
   readRanges: InputFile['readRanges'];
-  kernels: WebAssembly.Module;
+  modules: Modules;
   /** Promises that only the first row of any block will be read. */
   glance?: boolean;
 }
@@ -31,17 +33,29 @@ interface Wanted {
   place: number;
 }
 
-/** Reads chosen bands of chosen rows. Going downwards, it unpacks each block once. */
-export async function openSamples(image: TiffImage, bands: number[], access: Access) {
+/** Reads chosen bands of up to `mostRows` chosen rows. Going down, it unpacks each block once. */
+export async function openSamples(image: TiffImage, bands: number[], mostRows: number, access: Access) {
   const codec = codecOf(image);
-  const { decode, bands: step = bandsInBlock(image) } = await codec.open(image, access.kernels);
+  const { decode, bands: step = bandsInBlock(image) } = await codec.open(image, access.modules);
   const glance = !!access.glance && codec.reads !== 'whole';
   const blocks = blockFetcher(image, access.readRanges, glance);
   const across = blocksAcross(image);
   const runBytes = Math.ceil((image.blockWidth * step * image.bits) / 8);
   const rowBytes = runBytes * across;
 
-  const planes = (image.planar ? bands : [0]).map((band) => ({ band, bytes: new Uint8Array() }));
+  const planeBands = image.planar ? bands : [0];
+  const stride = image.blockWidth * across * step;
+  const kernels = await createKernels(access.modules.kernels, {
+    bytes: planeBands.length * mostRows * rowBytes,
+    spread: isPacked(image) ? planeBands.length * mostRows * stride * 2 : 0,
+    ...paintAreas(image.widthPx),
+  });
+  const toNumbers = numberReader(image, codec.predicted ? image.predictor : 1, step, kernels);
+  const planes = planeBands.map((band, index) => {
+    const share = (area: Bytes) =>
+      area.subarray((index * area.length) / planeBands.length, ((index + 1) * area.length) / planeBands.length);
+    return { band, bytes: share(kernels.areas.bytes), spread: share(kernels.areas.spread) };
+  });
   const columns = planes.flatMap((plane) =>
     Array.from({ length: across }, (_, x) => ({
       plane,
@@ -107,26 +121,21 @@ export async function openSamples(image: TiffImage, bands: number[], access: Acc
   }
 
   return {
-    rowBytes: rowBytes * planes.length,
+    /** The samples lie in its memory. */
+    kernels,
 
     /** Gives the bands of the nth of `rows`, until the next read. `ahead` is fetched meanwhile. */
     async read(rows: number[], ahead: number[] = []): Promise<(place: number) => Line[]> {
       const groups = byBlockRow(rows);
       fetch(groups);
       fetch(byBlockRow(ahead));
-      const length = rows.length * rowBytes;
-      for (const plane of planes)
-        if (plane.bytes.length < length) plane.bytes = new Uint8Array(length);
       const empty: Bytes[] = [];
       await Promise.all(columns.map((it) => copyColumn(it, groups, empty))).catch(blame('picture'));
 
       for (const run of empty) run.fill(0);
-      const predictor = codec.predicted ? image.predictor : 1;
-      const values = planes.map(({ bytes }) =>
-        toNumbers(image, predictor, bytes.subarray(0, length), step),
-      );
+      const length = rows.length * rowBytes;
+      const values = planes.map(({ bytes, spread }) => toNumbers(bytes.subarray(0, length), spread));
       for (const run of empty) run.set(emptyRun);
-      const stride = image.blockWidth * across * step;
       return (place) =>
         bands.map((band, index) => {
           const [plane, first] = image.planar ? [index, 0] : [0, band];

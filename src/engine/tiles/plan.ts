@@ -23,7 +23,7 @@ const MIN_TILE_PX = 192;
 /** JPEG works in squares of this size. */
 const TILE_STEP_PX = 16;
 /** The shallowest level shows the whole sheet in about so many pixels. */
-const SMALLEST_PX = 32;
+const SMALLEST_PX = 64;
 
 /** Fixed tile sizes would cost up to four times the pixels, so the size follows the sheet. */
 function pyramidFor({ extent: [left, top, right, bottom] }: Grid, pixelSide: number): Pyramid {

@@ -1,7 +1,7 @@
 import type { Plan } from './plan';
 
 /** Enough that messages cost little, and few enough that workers finish together. */
-const BATCH_TILES = 6;
+const BATCH_TILES = 10;
 
 /**
  * Deals the tiles out in stripes, one for each reader, so that each reads its own rows once and
@@ -19,7 +19,7 @@ export function dealStripes({ tiles, spanRows }: Plan, readers: number) {
     const middle = Math.ceil((longest.next + longest.end) / 2);
     if (middle >= longest.end) return;
     // It has to read a tile's rows before it can draw, which a short stretch does not repay.
-    if (tiles[longest.end - 1]!.mesh.top - tiles[longest.next]!.mesh.top < spanRows / 2) return;
+    if (tiles[longest.end - 1]!.mesh.top - tiles[longest.next]!.mesh.top < spanRows) return;
     [idle.next, idle.end, longest.end] = [middle, longest.end, middle];
   }
 

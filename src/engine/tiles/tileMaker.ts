@@ -1,11 +1,9 @@
-import { encode } from 'fast-png';
-
 import type { Bytes } from '@engine/job';
-import { createKernels, wordsOf } from '@engine/kernels/kernels';
+import { createKernels } from '@engine/kernels/kernels';
 
 import { jpegAreas, jpegEncoder } from './jpeg';
 import { MAX_MESH_BYTES, type Mesh } from './mesh';
-import { toPalette } from './palette';
+import { encodePng, pngAreas } from './png';
 import { rowWindow, windowAreas, type TileSource } from './rowWindow';
 
 /** A tile with something in it. */
@@ -19,6 +17,8 @@ export interface MadeTile {
 /** A parent's four children, row by row. */
 export type Quarters = (Bytes | undefined)[];
 
+const MOST_SPARE = 64;
+
 export type TileMaker = Awaited<ReturnType<typeof createTileMaker>>;
 
 /** Makes tiles of one size. Without a source it can make only parents. */
@@ -29,6 +29,7 @@ export async function createTileMaker(
 ) {
   const kernels = await createKernels(module, {
     ...jpegAreas(size * size),
+    ...pngAreas(size),
     quarter: size * size,
     mesh: MAX_MESH_BYTES,
     ...(source ? windowAreas(source) : { window: 0, addresses: 0 }),
@@ -38,18 +39,16 @@ export async function createTileMaker(
   const toJpeg = jpegEncoder(kernels, size, size);
   const loadRows = source && rowWindow(source, areas);
 
-  // With a palette, an edge tile takes a third of the time and bytes that full colour would.
-  const toPng = () =>
-    encode(
-      { width: size, height: size, channels: 1, ...toPalette(wordsOf(areas.pixels)) },
-      { zlib: { level: 1 } },
-    ) as Bytes;
+  /** Merged quarters are used again, which spares the collector a third of the sheet's pixels. */
+  const spare: Bytes[] = [];
 
-  function finish(): MadeTile | null {
+  async function finish(): Promise<MadeTile | null> {
     const covered = run.coverage(tile, size);
     if (!covered) return null;
     run.halve(tile, size, areas.quarter.byteOffset);
-    return { image: covered === size * size ? toJpeg() : toPng(), quarter: areas.quarter.slice() };
+    const quarter = spare.pop() ?? new Uint8Array(areas.quarter.length);
+    quarter.set(areas.quarter);
+    return { image: covered === size * size ? toJpeg() : await encodePng(kernels, size), quarter };
   }
 
   return {
@@ -70,16 +69,14 @@ export async function createTileMaker(
       return finish();
     },
 
-    merge(quarters: Quarters): MadeTile | null {
-      const [half, rowBytes] = [size / 2, size * 2];
-      areas.pixels.fill(0);
-      quarters.forEach((quarter, place) => {
-        const corner = ((place >> 1) * size + (place & 1)) * rowBytes;
-        for (let row = 0; quarter && row < half; row++) {
-          const line = quarter.subarray(row * rowBytes, (row + 1) * rowBytes);
-          areas.pixels.set(line, corner + row * 2 * rowBytes);
-        }
-      });
+    merge(quarters: Quarters): Promise<MadeTile | null> {
+      for (let place = 0; place < 4; place++) {
+        const quarter = quarters[place];
+        if (quarter) areas.quarter.set(quarter);
+        else areas.quarter.fill(0);
+        run.placeQuarter(areas.quarter.byteOffset, place, tile, size);
+        if (quarter && spare.length < MOST_SPARE) spare.push(quarter);
+      }
       return finish();
     },
   };

@@ -17,11 +17,13 @@ let maker: TileMaker;
 /** The page sends the next piece of work before the last is back, so that no worker waits. */
 const inTurn = pLimit(1);
 
-const handOver = (tiles: (MadeTile | null)[]) =>
-  transfer(
-    tiles,
-    tiles.flatMap((tile) => (tile ? [tile.image.buffer, tile.quarter.buffer] : [])),
-  );
+const makeEach = <Order>(orders: Order[], make: (order: Order) => Promise<MadeTile | null>) =>
+  inTurn(async () => {
+    const tiles = [];
+    for (const order of orders) tiles.push(await make(order));
+    const buffers = tiles.flatMap((tile) => (tile ? [tile.image.buffer, tile.quarter.buffer] : []));
+    return transfer(tiles, buffers);
+  });
 
 const work = {
   start(module: WebAssembly.Module, read: InputFile['readRanges']): void {
@@ -53,14 +55,9 @@ const work = {
     maker = await createTileMaker(kernels, tileSize, source);
   },
 
-  draw: (meshes: Mesh[], until: number) =>
-    inTurn(async () => {
-      const tiles = [];
-      for (const mesh of meshes) tiles.push(await maker.draw(mesh, until));
-      return handOver(tiles);
-    }),
+  draw: (meshes: Mesh[], until: number) => makeEach(meshes, (mesh) => maker.draw(mesh, until)),
 
-  merge: (families: Quarters[]) => handOver(families.map(maker.merge)),
+  merge: (families: Quarters[]) => makeEach(families, maker.merge),
 
   shrink: async (readable: Readable) =>
     shrinkToJpeg(readable.picture, await openRows(readable, readRanges)),

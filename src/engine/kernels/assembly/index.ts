@@ -1,3 +1,6 @@
+export { inflate } from './inflate';
 export { encodeScan } from './jpeg';
 export { decodeLzw } from './lzw';
-export { coverage, halve, warp } from './resample';
+export { coverage, halve, placeQuarter, warp } from './resample';
+export { toPalette } from './palette';
+export { accumulate, interleave, lookUp, narrow, unpackBits } from './samples';

@@ -47,17 +47,15 @@ function span(
   let y = ((f64x2.extract_lane(start, 1) * ONE) as i64) - HALF;
   const dx = (f64x2.extract_lane(step, 0) * ONE) as i64;
   const dy = (f64x2.extract_lane(step, 1) * ONE) as i64;
-  for (const end = out + (count << 2); out < end; out += 8) {
-    const nextX = x + dx;
-    const nextY = y + dy;
-    if (max<u64>(x, nextX) < (lastX as u64) && max<u64>(y, nextY) < (lastY as u64)) {
-      v128.store64_lane(out, inline.always(samplePair(rows, x, y, nextX, nextY)), 0);
-    } else {
-      store<i32>(out, sampleEdge(rows, x, y, lastX, lastY));
-      store<i32>(out, sampleEdge(rows, nextX, nextY, lastX, lastY), 4);
+  const end = out + (count << 2);
+  // As unsigned numbers, negative positions are also too great.
+  if (max<u64>(x, x + dx * count) < u64(lastX) && max<u64>(y, y + dy * count) < u64(lastY)) {
+    for (; out < end; out += 8, x += dx << 1, y += dy << 1) {
+      v128.store64_lane(out, inline.always(samplePair(rows, x, y, x + dx, y + dy)), 0);
     }
-    x = nextX + dx;
-    y = nextY + dy;
+  }
+  for (; out < end; out += 4, x += dx, y += dy) {
+    store<i32>(out, inline.always(sampleEdge(rows, x, y, lastX, lastY)));
   }
 }
 
@@ -121,11 +119,20 @@ function meanOfFours(at: usize, stride: usize): v128 {
 export function halve(tile: usize, size: i32, out: usize): void {
   const stride = (size << 2) as usize;
   for (let line = 0; line < size; line += 2) {
-    for (let at = tile + line * stride, end = at + stride; at < end; at += 32, out += 16) {
+    for (let at = tile + stride * line, end = at + stride; at < end; at += 32, out += 16) {
       const first = inline.always(meanOfFours(at, stride));
       const second = inline.always(meanOfFours(at + 16, stride));
       v128.store(out, i8x16.narrow_i16x8_u(first, second));
     }
+  }
+}
+
+/** Copies a quarter to its `place` in the parent, counted row by row. */
+export function placeQuarter(quarter: usize, place: i32, tile: usize, size: i32): void {
+  const bytes = size << 1;
+  const corner = tile + ((place >> 1) * size + (place & 1)) * bytes;
+  for (let line = 0; line < size >> 1; line++) {
+    memory.copy(corner + 2 * line * bytes, quarter + line * bytes, bytes);
   }
 }
 

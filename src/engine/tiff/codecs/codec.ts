@@ -24,7 +24,9 @@ export interface Decoder {
   bands?: number;
 }
 
-export type OpenDecoder = (image: TiffImage, kernels: WebAssembly.Module) => Promise<Decoder>;
+export type Modules = Record<'kernels' | 'jpeg', WebAssembly.Module>;
+
+export type OpenDecoder = (image: TiffImage, modules: Modules) => Promise<Decoder>;
 
 export async function* piecesOf(block: Block): AsyncGenerator<Bytes> {
   for (let piece: Bytes | null = block.head; piece; piece = await block.more()) yield piece;

@@ -1,9 +1,10 @@
 import { unsupported } from '../errors';
 import { bandsInBlock, COMPRESSION, type TiffImage } from '../image';
-import { openBrowserJpeg, openWebp } from './browser';
+import { openWebp } from './browser';
 import { piecesOf, type OpenDecoder } from './codec';
 import { openDeflate } from './deflate';
 import { openFax } from './fax';
+import { openJpeg } from './jpeg';
 import { openFromLibrary } from './library';
 import { openLzw } from './lzw';
 import { openPackBits } from './packBits';
@@ -26,7 +27,7 @@ const CODECS: Record<number, Codec> = {
   [COMPRESSION.fax3]: fax,
   [COMPRESSION.fax4]: fax,
   [COMPRESSION.lzw]: { open: openLzw, reads: 'gradually', predicted: true },
-  [COMPRESSION.jpeg]: { open: openBrowserJpeg, reads: 'top or whole' },
+  [COMPRESSION.jpeg]: { open: openJpeg, reads: 'top or whole' },
   [COMPRESSION.deflate]: deflate,
   [COMPRESSION.oldDeflate]: deflate,
   [COMPRESSION.packBits]: { open: openPackBits, reads: 'gradually' },
@@ -47,7 +48,7 @@ export function codecOf(image: TiffImage): Codec {
   const { compression, bits } = image;
   if (compression === COMPRESSION.jpeg) {
     if (bits !== 8) throw unsupported(`${bits}-bit JPEG compression`);
-    // A browser would take four bands for printing inks.
+    // Picture decoders would take four bands for printing inks.
     if (![1, 3].includes(bandsInBlock(image))) return fromLibrary;
   }
   const codec = CODECS[compression];

@@ -8,7 +8,7 @@ const INPUT_BYTES = 256 * 1024;
 /** The most that the codes between two clear codes can stand for, and a last string. */
 const RUN_BYTES = 12 << 20;
 
-export const openLzw: OpenDecoder = async (image, kernels) => {
+export const openLzw: OpenDecoder = async (image, { kernels }) => {
   const { run, areas } = await createKernels(kernels, {
     input: INPUT_BYTES,
     output: RUN_BYTES + PIECE_BYTES,
