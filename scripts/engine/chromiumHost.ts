@@ -94,7 +94,8 @@ export async function launchEngines(): Promise<ChromiumEngines> {
       opening.catch(onGone);
       return {
         send: (packet) => send?.(packet),
-        close: () => void opening.then((page) => devTools.send('Target.closeTarget', page)).catch(onGone),
+        close: () =>
+          void opening.then((page) => devTools.send('Target.closeTarget', page)).catch(onGone),
       };
     },
   });

@@ -47,7 +47,7 @@ export interface TiffImage {
   predictor: number;
   faxOptions: number;
   jpegTables: Uint8Array;
-  lercParameters: number[];
+  lercWrapping: number;
   noData?: number;
 }
 

@@ -99,7 +99,7 @@ async function readImage(tags: Tags, fileSize: number): Promise<TiffImage> {
     predictor: (await tags.number('Predictor')) ?? 1,
     faxOptions: (await tags.number('T4Options')) ?? 0,
     jpegTables: Uint8Array.from(await tags.numbers('JPEGTables')),
-    lercParameters: await tags.numbers('LercParameters'),
+    lercWrapping: (await tags.numbers('LercParameters'))[1] ?? 0,
     noData: parseNoData(await tags.text('GDAL_NODATA')),
   };
   if (!(decodedBytes(stored) > 0 && stored.blockRows > 0)) throw damaged('size');

@@ -96,5 +96,9 @@ export async function readLook(tags: Tags, levels: Level[], access: Access): Pro
   // Cameras and scanners count from zero; one band of signed or real numbers is a surface.
   if (!unsigned && !inColour) return look(bands, { kind: 'relief', span: spans[0]!, rise });
   if (image.photometric === PHOTOMETRIC.whiteIsZero) spans.forEach((span) => span.reverse());
+  if (image.photometric === PHOTOMETRIC.rgb) {
+    // True colour keeps its balance.
+    spans.fill([Math.min(...spans.flat()), Math.max(...spans.flat())]);
+  }
   return look(bands, { kind: 'stretched', spans });
 }

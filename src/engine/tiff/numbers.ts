@@ -76,11 +76,17 @@ export const isPacked = ({ bits }: TiffImage): boolean => bits % 8 > 0;
  * Gives a function that turns unpacked bytes into samples: in place or, for packed ones, in `spread`.
  * The bytes come as runs, each one row of one block, with `step` samples to a pixel.
  */
-export function numberReader(image: TiffImage, predictor: number, step: number, kernels: Kernels<never>) {
+export function numberReader(
+  image: TiffImage,
+  predictor: number,
+  step: number,
+  kernels: Kernels<never>,
+) {
   const { bits } = image;
   const run = image.blockWidth * step;
   const runBytes = Math.ceil((run * bits) / 8);
-  const bytewise = predictor === PREDICTOR.floatBytes || (predictor === PREDICTOR.differences && bits === 8);
+  const bytewise =
+    predictor === PREDICTOR.floatBytes || (predictor === PREDICTOR.differences && bits === 8);
 
   return (bytes: Bytes, spread: Bytes): Numbers => {
     const { buffer, byteOffset, length } = bytes;

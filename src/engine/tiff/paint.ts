@@ -14,7 +14,14 @@ function tablePainter({ run, areas }: PaintKernels, colours: Int32Array, noData:
     const { values, step } = lines[0]!;
     const size = values.BYTES_PER_ELEMENT;
     const mask = size === 1 ? 0xff : 0xffff;
-    run.lookUp(values.byteOffset, step * size, mask, areas.colours.byteOffset, out.byteOffset, out.length);
+    run.lookUp(
+      values.byteOffset,
+      step * size,
+      mask,
+      areas.colours.byteOffset,
+      out.byteOffset,
+      out.length,
+    );
   };
 }
 
@@ -63,7 +70,12 @@ const modelPainter =
   };
 
 /** `shrink` is how many of the sheet's own pixels lie across one of those painted. */
-export function painterFor(kernels: PaintKernels, colouring: Colouring, shrink: number, noData = NaN): Paint {
+export function painterFor(
+  kernels: PaintKernels,
+  colouring: Colouring,
+  shrink: number,
+  noData = NaN,
+): Paint {
   switch (colouring.kind) {
     case 'table':
       return tablePainter(kernels, colouring.colours, noData);

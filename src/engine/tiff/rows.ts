@@ -52,7 +52,10 @@ export const openTiffRows: OpenRows<TiffRecipe> = async ({ widthPx, recipe }, re
     async read(top, count, into, until) {
       const rows = rowsBetween(top, top + count);
       const ahead = rowsBetween(top + count, Math.min(until, top + count + AHEAD_ROWS));
-      const [linesAt, maskAt] = await Promise.all([samples.read(rows, ahead), mask?.read(rows, ahead)]);
+      const [linesAt, maskAt] = await Promise.all([
+        samples.read(rows, ahead),
+        mask?.read(rows, ahead),
+      ]);
       rows.forEach((row, place) => {
         const lines = linesAt(place);
         paint(lines.splice(0, look.bands.length), painted, row);

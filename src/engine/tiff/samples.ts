@@ -34,7 +34,12 @@ interface Wanted {
 }
 
 /** Reads chosen bands of up to `mostRows` chosen rows. Going down, it unpacks each block once. */
-export async function openSamples(image: TiffImage, bands: number[], mostRows: number, access: Access) {
+export async function openSamples(
+  image: TiffImage,
+  bands: number[],
+  mostRows: number,
+  access: Access,
+) {
   const codec = codecOf(image);
   const { decode, bands: step = bandsInBlock(image) } = await codec.open(image, access.modules);
   const glance = !!access.glance && codec.reads !== 'whole';
@@ -53,7 +58,10 @@ export async function openSamples(image: TiffImage, bands: number[], mostRows: n
   const toNumbers = numberReader(image, codec.predicted ? image.predictor : 1, step, kernels);
   const planes = planeBands.map((band, index) => {
     const share = (area: Bytes) =>
-      area.subarray((index * area.length) / planeBands.length, ((index + 1) * area.length) / planeBands.length);
+      area.subarray(
+        (index * area.length) / planeBands.length,
+        ((index + 1) * area.length) / planeBands.length,
+      );
     return { band, bytes: share(kernels.areas.bytes), spread: share(kernels.areas.spread) };
   });
   const columns = planes.flatMap((plane) =>
@@ -134,7 +142,9 @@ export async function openSamples(image: TiffImage, bands: number[], mostRows: n
 
       for (const run of empty) run.fill(0);
       const length = rows.length * rowBytes;
-      const values = planes.map(({ bytes, spread }) => toNumbers(bytes.subarray(0, length), spread));
+      const values = planes.map(({ bytes, spread }) =>
+        toNumbers(bytes.subarray(0, length), spread),
+      );
       for (const run of empty) run.set(emptyRun);
       return (place) =>
         bands.map((band, index) => {

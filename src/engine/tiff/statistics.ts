@@ -42,8 +42,7 @@ export async function measure(levels: Level[], bands: number[], access: Access) 
   const rows = sketch?.rows ?? spread(Math.min(SAMPLES_DOWN, image.heightPx), image.heightPx);
   const columns = spread(Math.min(SAMPLES_ACROSS, image.widthPx), image.widthPx);
   const samples = await openSamples(image, bands, 1, { ...access, glance: sketch?.glance });
-  const isData = (value: number) =>
-    value !== image.noData && Math.abs(value) < WILD;
+  const isData = (value: number) => value !== image.noData && Math.abs(value) < WILD;
 
   const found = bands.map((): number[] => []);
   const rises: number[] = [];
@@ -59,5 +58,8 @@ export async function measure(levels: Level[], bands: number[], access: Access) 
     });
   }
   const shrink = levels[0]!.image.widthPx / image.widthPx;
-  return { spans: found.map(spanOf), rise: quantile(Float64Array.from(rises).sort(), 0.7) / shrink || 1 };
+  return {
+    spans: found.map(spanOf),
+    rise: quantile(Float64Array.from(rises).sort(), 0.7) / shrink || 1,
+  };
 }

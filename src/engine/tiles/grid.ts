@@ -1,4 +1,5 @@
-import { createProjection, isGeographic } from '@core/crs/projection';
+import type { Crs } from '@core/crs/crs';
+import { createProjection } from '@core/crs/projection';
 import { nearestTurn, toDegrees, toRadians, wrap180 } from '@core/geo/angles';
 import type { Bbox, LonLat } from '@core/geo/types';
 import { cornersOf, extentOf, outline } from '@engine/raster/outline';
@@ -18,12 +19,26 @@ export interface Grid {
 
 const MAX_LATITUDE = 85.0511287798;
 const ALL_ROUND = 0.99;
+const CYLINDRICAL = /\+proj=(longlat|merc|eqc|cea|mill)\b/;
 const SHARES = [0.1, 0.5, 0.9];
 
 const toSpot = ([lon, lat]: LonLat): Spot => {
   const held = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat));
   return [lon / 360 + 0.5, 0.5 - Math.asinh(Math.tan(toRadians(held))) / (2 * Math.PI)];
 };
+
+/** A sheet on a cylinder may count on past 180°, where its projection starts again. */
+function unwrapper(crs: Crs, knownEast: number, knownLon: number) {
+  if (!CYLINDRICAL.test(crs.definition)) return (east: number) => east;
+  // Half a turn is exact only without the datum's shift.
+  const { fromLonLat } = createProjection({
+    ...crs,
+    definition: crs.definition.replace(/\+towgs84=\S+/, ''),
+  });
+  const perDegree = Math.abs(fromLonLat([89.9, 0])[0] - fromLonLat([-90.1, 0])[0]) / 180;
+  return (east: number, lon: number) =>
+    perDegree * nearestTurn(east / perDegree, knownEast / perDegree + lon - knownLon);
+}
 
 export function gridOf(raster: Raster): Grid {
   const { widthPx, heightPx } = raster.picture;
@@ -45,9 +60,7 @@ export function gridOf(raster: Raster): Grid {
     .flatMap(([x, y]) => [sideAt(x, y, [x + 1, y]), sideAt(x, y, [x, y + 1])])
     .filter((side) => side > 0);
 
-  // A sheet in degrees may count past 180, where its projection would wrap.
-  const inDegrees = isGeographic(raster.crs) && raster.crs.unit === 'degree';
-  const turnsApart = raster.toCrs([0, 0])[0] - ring[0]![0];
+  const unwrap = unwrapper(raster.crs, raster.toCrs([0, 0])[0], ring[0]![0]);
   const middle = (extent[0] + extent[2]) / 2;
 
   return {
@@ -58,7 +71,7 @@ export function gridOf(raster: Raster): Grid {
       const lon = (x + Math.sign(middle - x) * 1e-12 - 0.5) * 360;
       const lat = toDegrees(Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)));
       const [east, north] = fromLonLat([wrap180(lon), lat]);
-      return raster.toPixel([inDegrees ? nearestTurn(east, lon + turnsApart) : east, north]);
+      return raster.toPixel([unwrap(east, lon), north]);
     },
   };
 }

@@ -17,7 +17,11 @@ function chunk(type: string, ...data: ArrayLike<number>[]): ArrayLike<number>[] 
 async function deflate(bytes: Bytes): Promise<Bytes> {
   const { readable, writable } = new CompressionStream('deflate');
   const writer = writable.getWriter();
-  const [packed] = await Promise.all([new Response(readable).arrayBuffer(), writer.write(bytes), writer.close()]);
+  const [packed] = await Promise.all([
+    new Response(readable).arrayBuffer(),
+    writer.write(bytes),
+    writer.close(),
+  ]);
   return new Uint8Array(packed);
 }
 
@@ -27,7 +31,10 @@ export const pngAreas = (size: number) => ({ lines: (size + 1) * size, palette: 
  * Encodes, and overwrites, the square tile in the `pixels` area. With a palette there is a quarter
  * as much to compress as in full colour.
  */
-export async function encodePng({ run, areas }: Kernels<'pixels' | 'lines' | 'palette'>, size: number): Promise<Bytes> {
+export async function encodePng(
+  { run, areas }: Kernels<'pixels' | 'lines' | 'palette'>,
+  size: number,
+): Promise<Bytes> {
   const { pixels, lines, palette } = areas;
   const entries = run.toPalette(pixels.byteOffset, size, lines.byteOffset, palette.byteOffset);
   return joinBytes([

@@ -15,7 +15,9 @@ const DISTANCES = memory.data(QUICK + (2 << QUICK_BITS));
 
 const LENGTHS = memory.data(320 + 138);
 const NEXT = memory.data(32);
-const LENGTH_ORDER = memory.data<u8>([16, 17, 18, 0, 8, 7, 9, 6, 10, 5, 11, 4, 12, 3, 13, 2, 14, 1, 15]);
+const LENGTH_ORDER = memory.data<u8>([
+  16, 17, 18, 0, 8, 7, 9, 6, 10, 5, 11, 4, 12, 3, 13, 2, 14, 1, 15,
+]);
 
 /** The address of the next bit of input. */
 let bit: u64 = 0;
@@ -77,7 +79,7 @@ function findCode(table: usize, bits: u64): u32 {
   return entry ? u32(entry) : findLongCode(table, u32(bits));
 }
 
-function useFixedTables(): void {
+function setFixedTables(): void {
   memory.fill(LENGTHS, 8, 288);
   memory.fill(LENGTHS + 144, 9, 112);
   memory.fill(LENGTHS + 256, 7, 24);
@@ -177,7 +179,7 @@ export function inflate(input: usize, length: usize, output: usize, room: usize)
       out += count;
       continue;
     }
-    if (kind === 1) useFixedTables();
+    if (kind === 1) setFixedTables();
     else if (kind === 3 || !readTables()) return 0;
     out = expand(output, out, end, endBit);
     if (!out) return 0;

@@ -34,7 +34,10 @@ function setGroup(group: usize, start: usize, end: usize): void {
   for (let place = start; place < end; place += 4) {
     const sums = sumsAt(place);
     const off = f32x4.sub(meanOf(sums), mean);
-    errors = f32x4.add(errors, f32x4.mul(f32x4.mul(off, off), f32x4.shuffle(sums, sums, 3, 3, 3, 3)));
+    errors = f32x4.add(
+      errors,
+      f32x4.mul(f32x4.mul(off, off), f32x4.shuffle(sums, sums, 3, 3, 3, 3)),
+    );
   }
   v128.store(group, mean);
   v128.store(group, errors, ERRORS);
@@ -87,7 +90,8 @@ function countColours(tile: usize, pixels: i32): usize {
       store<u8>(at, min(255, (u32(load<u8>(at)) * 255) / u32(alpha)));
     }
     const pixel = load<u32>(tile) & 0xffffff;
-    const cell = NUMBER_OF_CELL + ((pixel & 0xfc) | ((pixel >> 2) & 0x3f00) | ((pixel >> 4) & 0xfc000));
+    const cell =
+      NUMBER_OF_CELL + ((pixel & 0xfc) | ((pixel >> 2) & 0x3f00) | ((pixel >> 4) & 0xfc000));
     let number = load<usize>(cell);
     if (!number) {
       number = ++count;

@@ -18,14 +18,29 @@ export function unpackBits(row: usize, count: i32, bits: i32, out: usize): void 
 }
 
 /** Colours samples that lie `step` bytes apart; `mask` says whether they have one byte or two. */
-export function lookUp(row: usize, step: i32, mask: i32, colours: usize, out: usize, count: i32): void {
+export function lookUp(
+  row: usize,
+  step: i32,
+  mask: i32,
+  colours: usize,
+  out: usize,
+  count: i32,
+): void {
   for (const end = out + (count << 2); out < end; out += 4, row += step) {
     store<i32>(out, load<i32>(colours + ((load<u16>(row) & mask) << 2)));
   }
 }
 
 /** Joins three bands of bytes into pixels, and leaves zero for those of the colour `gap`. */
-export function interleave(red: usize, green: usize, blue: usize, step: i32, gap: u32, out: usize, count: i32): void {
+export function interleave(
+  red: usize,
+  green: usize,
+  blue: usize,
+  step: i32,
+  gap: u32,
+  out: usize,
+  count: i32,
+): void {
   const end = out + (count << 2);
   if (step <= 4 && green === red + 1 && blue === red + 2) {
     const starts = i32x4.mul(i32x4(0, 1, 2, 3), i32x4.splat(step * 0x010101));
@@ -36,7 +51,11 @@ export function interleave(red: usize, green: usize, blue: usize, step: i32, gap
     }
   }
   for (let at = 0; out < end; out += 4, at += step) {
-    const colour = OPAQUE | load<u8>(red + at) | (u32(load<u8>(green + at)) << 8) | (u32(load<u8>(blue + at)) << 16);
+    const colour =
+      OPAQUE |
+      load<u8>(red + at) |
+      (u32(load<u8>(green + at)) << 8) |
+      (u32(load<u8>(blue + at)) << 16);
     store<u32>(out, colour === gap ? 0 : colour);
   }
 }
@@ -50,7 +69,9 @@ export function narrow(row: usize, from: i32, to: i32): void {
       sums = i32x4.add(sums, i32x4.extend_low_i16x8_u(v128.load8x8_u(row + (at << 2))));
     }
     const shown = i32x4.extract_lane(sums, 3) / 255;
-    const mean = i32x4.trunc_sat_f32x4_s(f32x4.div(f32x4.convert_i32x4_s(sums), f32x4.splat(f32(shown))));
+    const mean = i32x4.trunc_sat_f32x4_s(
+      f32x4.div(f32x4.convert_i32x4_s(sums), f32x4.splat(f32(shown))),
+    );
     const halves = i16x8.narrow_i32x4_u(mean, mean);
     const pixel = i32x4.extract_lane(i8x16.narrow_i16x8_u(halves, halves), 0);
     store<i32>(row + (x << 2), shown * 2 < at - start ? 0 : pixel);

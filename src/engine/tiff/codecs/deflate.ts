@@ -30,7 +30,10 @@ export const openDeflate: OpenDecoder = async (image, { kernels }) => {
     async *decode(block) {
       if (!block.complete || room > KERNEL_BYTES) return yield* inflateGradually(block);
       input.set(block.head);
-      yield output.slice(0, run.inflate(input.byteOffset, block.head.length, output.byteOffset, room));
+      yield output.slice(
+        0,
+        run.inflate(input.byteOffset, block.head.length, output.byteOffset, room),
+      );
     },
   };
 };

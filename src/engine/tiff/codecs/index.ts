@@ -5,6 +5,7 @@ import { piecesOf, type OpenDecoder } from './codec';
 import { openDeflate } from './deflate';
 import { openFax } from './fax';
 import { openJpeg } from './jpeg';
+import { openLerc } from './lerc';
 import { openFromLibrary } from './library';
 import { openLzw } from './lzw';
 import { openPackBits } from './packBits';
@@ -31,7 +32,7 @@ const CODECS: Record<number, Codec> = {
   [COMPRESSION.deflate]: deflate,
   [COMPRESSION.oldDeflate]: deflate,
   [COMPRESSION.packBits]: { open: openPackBits, reads: 'gradually' },
-  [COMPRESSION.lerc]: fromLibrary,
+  [COMPRESSION.lerc]: { open: openLerc, reads: 'whole' },
   [COMPRESSION.zstandard]: { ...fromLibrary, predicted: true },
   [COMPRESSION.webp]: { open: openWebp, reads: 'whole' },
 };

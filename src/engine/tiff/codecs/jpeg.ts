@@ -15,7 +15,7 @@ const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 /** The browser is slow to start on each block, but needs half the memory for a huge one. */
 const BROWSER_PIXELS = 4e6;
 
-async function libraryDecoder(module: WebAssembly.Module) {
+async function mozjpegDecoder(module: WebAssembly.Module) {
   await init({ module });
   return async function* (file: Bytes): AsyncGenerator<Uint8Array> {
     yield new Uint8Array((await decode(file.buffer)).data.buffer);
@@ -34,7 +34,9 @@ function shortenToOneRow(jpeg: Bytes): Bytes {
 
 export const openJpeg: OpenDecoder = async (image, modules) => {
   const decodePicture =
- image.blockWidth * image.blockRows > BROWSER_PIXELS ? pictureDecoder(image) : await libraryDecoder(modules.jpeg);
+    image.blockWidth * image.blockRows > BROWSER_PIXELS
+      ? pictureDecoder(image)
+      : await mozjpegDecoder(modules.jpeg);
   const inColour = bandsInBlock(image) === 3;
   const opening = Uint8Array.from([
     ...START_OF_IMAGE,
@@ -50,4 +52,3 @@ export const openJpeg: OpenDecoder = async (image, modules) => {
     },
   };
 };
-

@@ -1,9 +1,10 @@
 import { getDecoder } from 'geotiff';
 
+import type { TiffImage } from '../image';
 import { allOf, type OpenDecoder } from './codec';
 
-/** The rarer codecs, from geotiff.js. */
-export const openFromLibrary: OpenDecoder = async (image) => {
+/** One of the rarer codecs, from geotiff.js. */
+export function libraryDecoder(image: TiffImage, compression: number) {
   const parameters = {
     tileWidth: image.blockWidth,
     tileHeight: image.blockRows,
@@ -11,9 +12,12 @@ export const openFromLibrary: OpenDecoder = async (image) => {
     bitsPerSample: image.bits,
     predictor: 1,
     JPEGTables: image.jpegTables.length ? image.jpegTables : undefined,
-    LercParameters: image.lercParameters,
   };
-  const decoder = await getDecoder(image.compression, parameters);
+  return getDecoder(compression, parameters);
+}
+
+export const openFromLibrary: OpenDecoder = async (image) => {
+  const decoder = await libraryDecoder(image, image.compression);
   return {
     async *decode(block) {
       yield new Uint8Array(await decoder.decode((await allOf(block)).buffer));
