@@ -6,7 +6,7 @@ import { mapOf } from './map';
 
 function appOn(page: Page) {
   const map = mapOf(page);
-  const visible = (role) => (name: string | RegExp) =>
+  const visible = (role: Parameters<Page['getByRole']>[0]) => (name: string | RegExp) =>
     page.getByRole(role, { name, exact: true }).last();
 
   const app = {
@@ -37,16 +37,16 @@ function appOn(page: Page) {
     },
 
     turn: (name: string, change: object) =>
-      page.evaluate(([knobs, state]) => void globalThis.knobs[knobs].setState(state), [
+      page.evaluate(([knobs, state]) => void globalThis.knobs[knobs]?.setState(state), [
         name,
         change,
       ] as const),
 
     /** Taps a button that opens a picker, and picks files: paths, or `{ name, buffer }`. */
-    async pick(button: string | RegExp, ...files) {
+    async pick(button: string | RegExp, ...files: any[]) {
       const chooser = page.waitForEvent('filechooser');
       await app.button(button).click();
-      const named = (file) =>
+      const named = (file: any) =>
         typeof file === 'string' ? file : { mimeType: 'application/octet-stream', ...file };
       await (await chooser).setFiles(files.map(named));
     },
@@ -69,7 +69,7 @@ function appOn(page: Page) {
       );
       expect
         .soft(
-          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+          serious.map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`),
           name,
         )
         .toEqual([]);
