@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { FenceShape, FenceTerms } from '@core/model/geofence';
 import { LENGTH_UNITS } from '@core/units/distance';
 import { readNumber } from '@core/units/number';
+import { AddPointButtons } from '@features/measure/AddPointButtons';
 import { SketchButtons } from '@features/measure/SketchButtons';
 import { useUnits } from '@features/settings/useUnits';
 import { useApp } from '@features/shell/appContext';
@@ -90,6 +91,7 @@ export function FencePanel() {
         {error ?? HINTS[kind]}
       </Text>
       <Row>
+      {kind === 'polygon' && <AddPointButtons sketch={fenceDraft.sketch} />}
         {kind !== 'polygon' && <RadiusField label={kind === 'circle' ? 'Radius' : 'Margin'} />}
         <Button large grow label={id === null ? 'Next' : 'Save'} busy={busy} onPress={submit} />
       </Row>

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { qualityName } from '@core/position/fix';
 import { formatNumber } from '@core/units/number';
+import { UNKNOWN } from '@core/units/quantity';
 import { useProTool } from '@features/plans/useProTool';
 import { useApp } from '@features/shell/appContext';
 import type { Receiver } from '@state/position/receiver';
@@ -20,7 +21,7 @@ function describe({ link, epoch }: ReturnType<Receiver['getState']>): string {
 }
 
 const figure = (value: number | null | undefined, decimals: number) =>
-  typeof value === 'number' ? formatNumber(value, decimals) : '–';
+  typeof value === 'number' ? formatNumber(value, decimals) : UNKNOWN.value;
 
 export function ReceiverCard({ name }: { name: string }) {
   const { receiver, notices } = useApp();

@@ -5,6 +5,7 @@ import { speedMpsOf } from '@core/measure/speeds';
 import { guideLayers, guideSource } from '@core/scene/trackOverlay';
 import { distanceParts, formatDistance } from '@core/units/distance';
 import { durationParts, formatDuration } from '@core/units/duration';
+import { UNKNOWN } from '@core/units/quantity';
 import { MapOverlay } from '@features/map/mapStage';
 import { PacePicker } from '@features/measure/PacePicker';
 import { useUnits } from '@features/settings/useUnits';
@@ -91,7 +92,7 @@ export function FollowPanel() {
           { label: 'Time left', ...durationParts(seconds) },
           {
             label: 'Off the line',
-            ...(offM === null ? { value: '–' } : distanceParts(offM, units)),
+            ...(offM === null ? UNKNOWN : distanceParts(offM, units)),
           },
         ]}
       />

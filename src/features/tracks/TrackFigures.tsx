@@ -4,6 +4,7 @@ import type { Track } from '@core/model/track';
 import { distanceParts } from '@core/units/distance';
 import { formatClock } from '@core/units/duration';
 import { formatNumber } from '@core/units/number';
+import { UNKNOWN } from '@core/units/quantity';
 import { useUnits } from '@features/settings/useUnits';
 import { elapsedS } from '@state/tracking/recorder';
 import { Figures } from '@ui/Figures';
@@ -27,7 +28,7 @@ export function TrackFigures({ track }: { track: Track }) {
     <Figures
       figures={[
         { label: 'Distance', ...distanceParts(track.distanceM, useUnits()) },
-        { label: 'Time', value: untimed ? '–' : clock },
+        { label: 'Time', value: untimed ? UNKNOWN.value : clock },
         { label: 'Points', value: formatNumber(track.pointCount) },
       ]}
     />
