@@ -1,15 +1,15 @@
-import { UserError } from '@core/errors';
-import type { Base } from '@state/base';
+import { createDataExport } from './dataExport';
+import { createDataImport } from './dataImport';
+import type { Sources } from './sources';
+import { createTransfers } from './transfers';
 
-export type Exchange = Awaited<ReturnType<typeof openExchange>>;
+export type Exchange = ReturnType<typeof openExchange>;
 
-export async function openExchange(_stores: Base) {
+export function openExchange(stores: Sources) {
+  const transfers = createTransfers(stores.platform.device);
   return {
-    dataImport: {
-      /** Reads a scratch file that is not a map. The caller removes it and shows any failure. */
-      async importFile(_file: { path: string; name: string }): Promise<void> {
-        throw new UserError('This file is not a PDF or a GeoTIFF.');
-      },
-    },
+    transfers,
+    dataImport: createDataImport(stores, transfers),
+    dataExport: createDataExport(stores, transfers),
   };
 }

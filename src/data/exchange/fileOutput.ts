@@ -1,0 +1,105 @@
+import { buf as crc32 } from 'crc-32';
+import { deflateSync, strToU8, Zip, ZipDeflate, type ZipInputFile } from 'fflate';
+
+import type { Output } from '@core/exchange/write/bundle';
+import type { FileStore } from '@platform/files';
+
+/** Deflating more at once would hold up the screen. */
+const FLUSH_SIZE = 32_000;
+const ITEMS_BETWEEN_PAUSES = 100;
+
+interface Options {
+  zipped: boolean;
+  pause(): Promise<void>;
+  /** With the features and track points that have been written since the last call. */
+  onWritten(amount: number): void;
+  warn(sentence: string): void;
+}
+
+export type FileOutput = ReturnType<typeof fileOutput>;
+
+function joinBytes(pieces: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(pieces.reduce((sum, { length }) => sum + length, 0));
+  let at = 0;
+  for (const piece of pieces) bytes.set(piece, (at += piece.length) - piece.length);
+  return bytes;
+}
+
+/** Streams an export to `path`, as one file or as a zip, holding only a small piece at a time. */
+export function fileOutput(files: FileStore, path: string, options: Options) {
+  const { zipped, pause, onWritten, warn } = options;
+  let text = '';
+  let raw: Uint8Array[] = [];
+  let waiting = 0;
+  const ready: Uint8Array[] = [];
+  const zip = new Zip((error, piece) => {
+    if (error) throw error;
+    ready.push(piece);
+  });
+  let entry: ZipDeflate | undefined;
+
+  function encodeText(): void {
+    if (text) raw.push(strToU8(text));
+    text = '';
+  }
+
+  async function store(): Promise<void> {
+    if (ready.length) await files.append(path, joinBytes(ready.splice(0)));
+    await pause();
+  }
+
+  async function flush(endsFile: boolean): Promise<void> {
+    encodeText();
+    if (zipped) entry?.push(joinBytes(raw), endsFile);
+    else ready.push(...raw);
+    if (endsFile) entry = undefined;
+    [raw, waiting] = [[], 0];
+    await store();
+  }
+
+  const output: Output = {
+    warn,
+    async file(name) {
+      await flush(true);
+      if (zipped) zip.add((entry = new ZipDeflate(name, { level: 1 })));
+    },
+    write(piece) {
+      waiting += piece.length;
+      if (typeof piece === 'string') text += piece;
+      else {
+        encodeText();
+        raw.push(piece);
+      }
+    },
+    async each(items, visit, share = 1) {
+      for (let index = 0; index < items.length;) {
+        const [start, end] = [index, Math.min(items.length, index + ITEMS_BETWEEN_PAUSES)];
+        for (; index < end && waiting < FLUSH_SIZE; index++) visit(items[index]!, index);
+        onWritten((index - start) * share);
+        await (waiting < FLUSH_SIZE ? pause() : flush(false));
+      }
+    },
+  };
+
+  return {
+    ...output,
+    /** Adds one of the phone's pictures to the zip. False if its file is gone. */
+    async picture(name: string, from: string): Promise<boolean> {
+      const size = await files.size(from);
+      if (size === null) return false;
+      await flush(true);
+      const bytes = await files.read(from, 0, size);
+      // Deflate that does not compress, because Java cannot stream a stored entry of unstated size.
+      const file: ZipInputFile = { filename: name, size, crc: crc32(bytes), compression: 8 };
+      zip.add(file);
+      file.ondata?.(null, deflateSync(bytes, { level: 0 }), true);
+      await store();
+      return true;
+    },
+    async close(): Promise<void> {
+      await flush(true);
+      if (zipped) zip.end();
+      await store();
+    },
+  };
+}

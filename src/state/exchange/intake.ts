@@ -1,0 +1,37 @@
+import type { Track } from '@core/model/track';
+import type { Watched } from '@data/field/vault';
+import type { ImportBatch, ImportResult } from '@state/fieldData/importData';
+
+import type { Sources } from './sources';
+
+export type TrackBatch = ReturnType<Sources['tracks']['begin']>;
+
+/** Stores the layers and the tracks that `feed` adds: both, or neither. */
+export async function takeIn(
+  { importData, tracks }: Sources,
+  feed: (batch: ImportBatch, trackBatch: TrackBatch) => Promise<void>,
+  watched: Watched,
+): Promise<ImportResult & { tracks: Track[] }> {
+  const trackBatch = tracks.begin();
+  let tracksStored: ReturnType<TrackBatch['commit']> | undefined;
+  const stored: Promise<ImportResult> = importData(async (batch) => {
+    await feed(batch, trackBatch);
+    // The layers commit while the tracks stand written, with only their last step to go.
+    await new Promise<void>((proceed, fail) => {
+      tracksStored = trackBatch.commit(() => {
+        proceed();
+        return stored;
+      });
+      tracksStored.catch(fail);
+    });
+  }, watched);
+
+  try {
+    const layers = await stored;
+    const { tracks: taken, kept } = await tracksStored!;
+    return { ...layers, tracks: taken, kept: layers.kept + kept };
+  } catch (error) {
+    await (tracksStored ?? trackBatch.abort());
+    throw error;
+  }
+}

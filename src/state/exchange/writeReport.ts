@@ -1,0 +1,96 @@
+import { UserError } from '@core/errors';
+import { bboxCentre } from '@core/geo/bbox';
+import type { Photo } from '@core/model/photo';
+import { type Report, reportHtml } from '@core/report/document';
+import { OVERVIEW_SIZE } from '@core/report/overview';
+import { fitCamera, zoomForScale } from '@core/scene/camera';
+import { formatNumber } from '@core/units/number';
+import { redrawInto, scaled } from '@data/field/pictures';
+import type { Paper } from '@platform/printing';
+
+import { type ExportFile, newExportFile, PHOTOS_GONE } from './exportFile';
+import type { Sources } from './sources';
+import { describe, type ExportSubject, gather } from './subject';
+import type { TransferControls } from './transfers';
+
+const [MOST_FEATURES, MOST_PHOTOS] = [500, 1000];
+/** The printer takes all photos at once, so they share this many pixels however many they are. */
+const PHOTO_PIXELS = 60e6;
+const LONGEST_SIDE_PX = 800;
+/** The closest that the overview comes to features with no sheet under them. */
+const BARE_METRES_PER_POINT = 0.05;
+
+const A4: Paper = { widthPt: 595, heightPt: 842, marginPt: 40 };
+const LETTER: Paper = { ...A4, widthPt: 612, heightPt: 792 };
+const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO'];
+
+/** Null where a print dialog has taken the report over. */
+export async function writeReport(
+  stores: Sources,
+  subject: ExportSubject,
+  { signal, pause, progress }: TransferControls,
+): Promise<ExportFile | null> {
+  const { platform, engine, settings, coordinates } = stores;
+  const { files, device, printer } = platform;
+  const [layer] = (await gather(stores, subject)).layers;
+  const { bbox, sheet } = describe(stores, subject);
+  const photos = layer?.features.flatMap((feature) => feature.photos) ?? [];
+  if (!layer || !bbox || layer.features.length > MOST_FEATURES || photos.length > MOST_PHOTOS) {
+    throw new UserError(
+      `A report holds up to ${MOST_FEATURES} features and ${formatNumber(MOST_PHOTOS)} photos. ` +
+        'Select some in the layer, then export those.',
+    );
+  }
+
+  const file = await newExportFile(files, `${layer.name} report`, 'pdf');
+  const scratch = `${file.path}.jpg`;
+  async function takePicture(): Promise<string> {
+    const base64 = await files.readBase64(scratch, 0, (await files.size(scratch)) ?? 0);
+    await files.remove(scratch);
+    return base64;
+  }
+
+  const finest = sheet ? sheet.frame.sheet.metresPerPixel / 3 : BARE_METRES_PER_POINT;
+  const view = {
+    ...fitCamera(bbox, OVERVIEW_SIZE, zoomForScale(bboxCentre(bbox), finest)),
+    ...OVERVIEW_SIZE,
+  };
+  const paper = LETTER_REGIONS.includes(device.locale().regionCode ?? '') ? LETTER : A4;
+  const report: Report = {
+    layer,
+    view,
+    pictures: new Map<Photo, string>(),
+    units: settings.getState().units,
+    formatPosition: coordinates.format,
+    marginPt: paper.marginPt,
+  };
+
+  if (sheet) {
+    const { tilesPath, pyramid } = sheet.frame;
+    const paths = { tiles: tilesPath, target: scratch };
+    await engine.run(
+      'drawSheet',
+      { view, pyramid, bbox: sheet.frame.sheet.bbox },
+      { signal, paths },
+    );
+    report.sheet = { name: sheet.mapName, picture: await takePicture() };
+  }
+  const sidePx = Math.min(LONGEST_SIDE_PX, Math.floor(Math.sqrt(PHOTO_PIXELS / photos.length)));
+  for (const [index, photo] of photos.entries()) {
+    await pause();
+    progress((index + 1) / (photos.length + 2));
+    try {
+      await redrawInto(platform, files.uri(photo.localPath), scratch, {
+        format: 'jpg',
+        sizeFor: (size) => scaled(size, sidePx, 1),
+      });
+      report.pictures.set(photo, await takePicture());
+    } catch {
+      file.warnings = [PHOTOS_GONE];
+    }
+  }
+
+  const printed = await printer.toPdf(reportHtml(report), paper, file.path);
+  await pause();
+  return printed ? file : null;
+}
