@@ -77,6 +77,7 @@ export function Table({ columns, rows, order, selection, onColumn, onCell }: Pro
         />
         <FlashList
           testID="rows"
+          scrollEventThrottle={1}
           data={rows}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"

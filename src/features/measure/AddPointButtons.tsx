@@ -22,7 +22,7 @@ export function AddPointButtons({ sketch }: { sketch: Sketch }) {
       <IconButton
         large
         kind="outline"
-        icon="vector-point-plus"
+        icon="plus"
         label="Add the crosshair’s position"
         onPress={addCrosshair}
       />

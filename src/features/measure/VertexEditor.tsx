@@ -39,6 +39,8 @@ export function VertexEditor({ sketch, closable }: Props) {
   );
 
   useMapTap('tool', (at) => {
+    // A map that follows the user would slide the vertices from under their finger.
+    mapView.setState({ follow: 'off' });
     sketch.add(at);
     return true;
   });
