@@ -11,6 +11,7 @@ import { seedAccounts } from './seeds/accounts';
 import { seedCloud } from './seeds/cloud';
 import { seedMaps } from './seeds/maps';
 import { devServer } from './server';
+import { startStores } from './stores/start';
 
 /** Starts the stand-ins, then each step. If one fails, what has started is stopped. */
 async function startAll(...steps: (() => Promise<Stop | void>)[]): Promise<() => Promise<void>> {
@@ -18,7 +19,8 @@ async function startAll(...steps: (() => Promise<Stop | void>)[]): Promise<() =>
   const stops: (Stop | void)[] = [];
   const stopAll = async () => void (await Promise.all(stops.map((stop) => stop?.())));
   try {
-    for (const start of [startInbox, startMapServers, ...steps]) stops.push(await start());
+    for (const start of [startInbox, startStores, startMapServers, ...steps])
+      stops.push(await start());
   } catch (error) {
     await stopAll();
     throw error;

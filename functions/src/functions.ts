@@ -1,15 +1,25 @@
 import { type HttpsOptions, onRequest } from 'firebase-functions/https';
+import { onMessagePublished } from 'firebase-functions/pubsub';
+import { onSchedule } from 'firebase-functions/scheduler';
 
 import type { FunctionName } from '@core/api/endpoint';
 
 import { cloudRoutes } from './cloudRoutes';
 import { createRouter } from './http/router';
 import { mapRoutes } from './maps/routes';
+import { purchaseRoutes } from './purchases/routes';
+import { followPlayNotification, sweepPurchases } from './purchases/upkeep';
 import type { Server } from './server';
 import { signInRoutes } from './signIn/routes';
 import { userRoutes } from './users/routes';
 
-export const ROUTES = [...signInRoutes, ...userRoutes, ...mapRoutes, ...cloudRoutes];
+export const ROUTES = [
+  ...signInRoutes,
+  ...userRoutes,
+  ...purchaseRoutes,
+  ...mapRoutes,
+  ...cloudRoutes,
+];
 
 /** Everything that is deployed. `connect` is first called by a request, when secrets can be read. */
 export function createFunctions(connect: () => Server, secrets: HttpsOptions['secrets'] = []) {
@@ -20,5 +30,11 @@ export function createFunctions(connect: () => Server, secrets: HttpsOptions['se
     // A request to these may hold a photo or a range of a map.
     maps: routed('maps', { memory: '1GiB', concurrency: 40 }),
     backup: routed('backup', { memory: '1GiB', concurrency: 20 }),
+    playNotifications: onMessagePublished({ topic: 'play-purchases', secrets }, ({ data }) =>
+      followPlayNotification(connect(), data.message.json),
+    ),
+    purchaseSweep: onSchedule({ schedule: 'every 30 minutes', timeoutSeconds: 540, secrets }, () =>
+      sweepPurchases(connect()),
+    ),
   };
 }

@@ -1,4 +1,7 @@
 import { createFunctions } from './functions';
 import { productionServer, SECRETS } from './production';
 
-export const { account, maps, backup } = createFunctions(productionServer, SECRETS);
+export const { account, maps, backup, playNotifications, purchaseSweep } = createFunctions(
+  productionServer,
+  SECRETS,
+);

@@ -3,10 +3,15 @@ import { type Auth, getAuth } from 'firebase-admin/auth';
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 
 import type { SendMail } from './mail';
+import type { AppStore } from './purchases/appStore';
+import type { PlayStore } from './purchases/playStore';
 
 /** The services beyond Firebase. An entry point hands them in. */
 export interface Outside {
   mail: SendMail;
+  stores: { apple: AppStore; google: PlayStore };
+  /** The addresses of the accounts whose test purchases count. */
+  sandboxTesters: string[];
 }
 
 /** What every handler, back-office command and seed works with. */

@@ -1,6 +1,7 @@
 import type { Plan } from '@core/plans';
 
 import type { AuthClient } from './auth';
+import type { Billing } from './billing';
 import type { Watch } from './device';
 
 export interface BackEnd {
@@ -12,6 +13,7 @@ export interface BackEnd {
 export interface Services {
   /** Null in a build with no Firebase project. */
   backEnd: BackEnd | null;
+  billing: Billing;
   /** Where the app takes the plan from, given the plan of the signed-in account. */
   planSource(accountPlan: Watch<Plan>): Watch<Plan>;
 }

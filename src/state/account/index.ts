@@ -2,6 +2,7 @@ import { createApi } from '@data/api/client';
 import type { Base } from '@state/base';
 
 import { createEntitlement } from './entitlement';
+import { openPurchases } from './purchases';
 import { openSession } from './session';
 
 export type Account = Awaited<ReturnType<typeof openAccount>>;
@@ -13,6 +14,7 @@ export async function openAccount(base: Base) {
     api,
     session,
     entitlement: createEntitlement(base, session),
+    purchases: await openPurchases(base, api, session),
     /** Whose new records are: null while signed out. */
     ownerId: (): string | null => session.getState().user?.id ?? null,
   };

@@ -1,8 +1,10 @@
 import type { Services } from '@platform/services';
 
+import { unavailableBilling } from './billing';
 import { connectFirebase } from './firebase';
 
 export const nativeServices = (): Services => ({
   backEnd: connectFirebase(),
+  billing: unavailableBilling,
   planSource: (accountPlan) => accountPlan,
 });
