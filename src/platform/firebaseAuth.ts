@@ -21,8 +21,7 @@ const REFUSALS: Record<string, string> = {
   'auth/user-disabled': 'This account has been closed.',
   'auth/too-many-requests': 'Too many tries. Wait a few minutes, or use a code.',
 };
-/** The SDK signs the user out before it throws these. */
-const SESSION_ENDED = ['auth/user-token-expired', 'auth/user-disabled'];
+const SESSION_ENDED = ['auth/user-token-expired', 'auth/user-disabled', 'auth/invalid-refresh-token'];
 
 const codeOf = (error: unknown) => (error instanceof FirebaseError ? error.code : '');
 
@@ -44,7 +43,9 @@ export const firebaseAuthClient = (auth: Auth): AuthClient => ({
     try {
       return user && { userId: user.uid, token: await user.getIdToken(renew) };
     } catch (error) {
-      return SESSION_ENDED.includes(codeOf(error)) ? null : explain(error);
+      if (!SESSION_ENDED.includes(codeOf(error))) explain(error);
+      if (auth.currentUser === user) await signOut(auth);
+      return null;
     }
   },
   signInWithPassword: (email, password) =>

@@ -34,8 +34,8 @@ const playStore = () =>
       version: 'v3',
       rootUrl: originOf('stores'),
       headers: { Authorization: `Bearer ${PLAY_ACCESS_TOKEN}` },
-      noProxy: [originOf('stores')],
       retry: false,
+      fetchImplementation: fetch,
     }),
     APP_ID,
   );

@@ -1,5 +1,3 @@
-import { inspect } from 'node:util';
-
 import type { Receipt } from '@core/api/purchases';
 
 /** What a store knows of a payment for our app. */
@@ -27,4 +25,7 @@ export interface Store {
 }
 
 /** A client's failure for the log, less the request inside it, which holds tokens. */
-export const summaryOf = (error: unknown): string => inspect(error, { depth: 0 });
+export const summaryOf = (error: unknown) => {
+  const { message, status, httpStatusCode = status, apiError } = Object(error);
+  return { cause: message, status: httpStatusCode, apiError };
+};

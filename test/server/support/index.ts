@@ -10,7 +10,6 @@ import { emulatedBackEnd } from '../../../dev/services/emulatedBackEnd';
 export { newUser, visitor } from '../../../dev/backEnd/clients';
 
 export const server = devServer();
-afterAll(() => server.db.terminate());
 
 /** For `openApp({ ...testPlatform(), backEnd: newBackEnd() })`: the real app on the emulators. */
 export const newBackEnd = () => emulatedBackEnd(randomUUID(), inMemoryPersistence);
