@@ -20,7 +20,8 @@ const accountPlan =
       const { profile } = session.getState();
       const { plan, expiresAt } = heldTerm(profile?.terms ?? [], Date.now());
       if (profile && rankOf(plan) < rankOf(last)) {
-        notices.show(`Your ${PLANS[last].name} plan has ended. All your maps and data are kept.`);
+        const fate = plan === profile.plan ? 'has ended' : 'is paused until you go online';
+        notices.show(`Your ${PLANS[last].name} plan ${fate}. All your maps and data are kept.`);
       }
       last = plan;
       listener(plan);
