@@ -21,7 +21,11 @@ const REFUSALS: Record<string, string> = {
   'auth/user-disabled': 'This account has been closed.',
   'auth/too-many-requests': 'Too many tries. Wait a few minutes, or use a code.',
 };
-const SESSION_ENDED = ['auth/user-token-expired', 'auth/user-disabled', 'auth/invalid-refresh-token'];
+const SESSION_ENDED = [
+  'auth/user-token-expired',
+  'auth/user-disabled',
+  'auth/invalid-refresh-token',
+];
 
 const codeOf = (error: unknown) => (error instanceof FirebaseError ? error.code : '');
 
