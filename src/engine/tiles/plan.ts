@@ -28,7 +28,7 @@ const SMALLEST_PX = 64;
 /** Fixed tile sizes would cost up to four times the pixels, so the size follows the sheet. */
 function pyramidFor({ extent: [left, top, right, bottom] }: Grid, pixelSide: number): Pyramid {
   const worldPx = 0.99 / pixelSide;
-  const maxZoom = Math.max(0, Math.floor(Math.log2(worldPx / MIN_TILE_PX)));
+  const maxZoom = Math.max(1, Math.floor(Math.log2(worldPx / MIN_TILE_PX)));
   const steps = Math.ceil(Math.max(MIN_TILE_PX, worldPx / 2 ** maxZoom) / TILE_STEP_PX);
   const sheetPx = Math.max(right - left, bottom - top) * worldPx;
   const levels = Math.max(0, Math.ceil(Math.log2(sheetPx / SMALLEST_PX)));
