@@ -102,6 +102,14 @@ test('photos are upright JPEGs with their time and place, ten at most', async ()
   ]);
 });
 
+test('a save waits for photos that are still being added', async () => {
+  const app = await launch();
+  app.drafts.start({ at: [7, 46] });
+  app.platform.album.picked = [{ uri: 'one' }, { uri: 'two' }];
+  const [, saved] = await Promise.all([app.drafts.pickPhotos(), app.drafts.save()]);
+  expect(saved?.photos).toHaveLength(2);
+});
+
 test('unsaved work is never replaced by another draft, and can be discarded on a full disk', async () => {
   const app = await launch();
   app.drafts.start({ at: [7, 46] });

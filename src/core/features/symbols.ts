@@ -22,14 +22,14 @@ export const isShape = (name: string): name is Shape => Object.hasOwn(SHAPES, na
 /** Dark enough to stand out on a paper sheet, inside the white rim that every symbol has. */
 export const SYMBOL_COLOURS = [
   { label: 'Orange', value: '#B8430B' },
-  { label: 'Green', value: '#1F6B45' },
   { label: 'Purple', value: '#7B3FB5' },
-  { label: 'Blue', value: '#1D6FD6' },
+  { label: 'Green', value: '#1F6B45' },
   { label: 'Magenta', value: '#C2187A' },
   { label: 'Brown', value: '#7A5A12' },
   { label: 'Teal', value: '#00838F' },
   { label: 'Red', value: '#D11A2A' },
   { label: 'Yellow', value: '#E0A800' },
+  { label: 'Navy', value: '#1B3F94' },
   { label: 'Black', value: '#16242A' },
 ] as const;
 

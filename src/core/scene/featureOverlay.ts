@@ -160,7 +160,7 @@ export function featureLayers(
       ...(geometryType === 'point' && {
         'text-anchor': 'left',
         'text-justify': 'left',
-        'text-offset': [size / 17, 0],
+        'text-offset': [(size + 20) / 28, 0],
       }),
     },
     paint: { 'text-color': ink, 'text-halo-color': halo, 'text-halo-width': 2 },
@@ -180,7 +180,7 @@ export function selectionOverlay(feature: Feature, { ink, halo }: Ink): Overlay 
           ...common,
           type: 'circle',
           paint: {
-            'circle-radius': 11 + gap,
+            'circle-radius': 10 + gap,
             'circle-opacity': 0,
             'circle-stroke-width': width,
             'circle-stroke-color': colour,

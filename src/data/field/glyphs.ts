@@ -1,4 +1,5 @@
 import { unzipSync } from 'fflate';
+import pLimit from 'p-limit';
 
 import { pacer } from '@core/pace';
 import { GLYPHS_FOLDER, LABEL_FONT } from '@core/scene/labels';
@@ -15,9 +16,9 @@ export async function installGlyphs(files: FileStore, archiveUri: () => Promise<
   const ranges = unzipSync(await files.read(ARCHIVE, 0, (await files.size(ARCHIVE)) ?? 0));
   await files.remove(ARCHIVE);
   const pause = pacer();
-  for (const [name, bytes] of Object.entries(ranges)) {
+  await pLimit(16).map(Object.entries(ranges), async ([name, bytes]) => {
     await files.write(`${FOLDER}/${name}`, bytes);
     await pause();
-  }
+  });
   await files.write(COMPLETE, LABEL_FONT);
 }

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 
 import { attributeText } from '@core/features/attributes';
-import { anchorOf } from '@core/features/geometry';
+import { anchorOf, geometryTypeOf } from '@core/features/geometry';
 import type { Feature } from '@core/model/feature';
+import { targetAt } from '@core/model/target';
 import { useGoTo } from '@features/compass/useGoTo';
 import { useFormatCoordinate } from '@features/coordinates/useFormatCoordinate';
+import { ExportSheet } from '@features/exchange/ExportSheet';
 import { featureTitle } from '@features/layers/labels';
 import { useEditShape } from '@features/measure/useEditShape';
 import { useOpenDraft } from '@features/placemark/useStartPlacemark';
@@ -49,17 +51,18 @@ export function FeatureActions({ feature }: { feature: Feature }) {
         label="Edit"
         onPress={() => openDraft(() => drafts.edit(feature))}
       />
-      {isPoint ? (
-        <BarButton icon="cursor-move" label="Move" onPress={move} />
-      ) : (
-        <BarButton icon="vector-polyline-edit" label="Reshape" onPress={() => editShape(feature)} />
+      {isPoint && <BarButton icon="cursor-move" label="Move" onPress={move} />}
+      {geometryTypeOf(geometry) !== 'point' && (
+        <BarButton
+          icon="vector-polyline-edit"
+          label="Reshape"
+          onPress={() => notices.attempt(() => editShape(feature))}
+        />
       )}
       <BarButton
         icon="navigation-variant-outline"
         label="Go to"
-        onPress={() =>
-          goTo({ at: anchorOf(geometry), name, ...(isPoint && { featureId: id, layerId }) })
-        }
+        onPress={() => goTo(isPoint ? targetAt(feature) : { at: anchorOf(geometry), name })}
       />
       <BarButton icon="export-variant" label="Share" onPress={() => setSheet('share')} />
       <BarButton icon="trash-can-outline" label="Delete" onPress={() => notices.attempt(remove)} />
@@ -82,6 +85,9 @@ export function FeatureActions({ feature }: { feature: Feature }) {
             },
           ]}
         />
+      )}
+      {sheet === 'export' && (
+        <ExportSheet subject={{ kind: 'features', layerId, featureIds: [id] }} onClose={close} />
       )}
     </Row>
   );

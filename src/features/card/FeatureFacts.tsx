@@ -44,7 +44,7 @@ function Place({ feature }: { feature: Feature }) {
       <View style={{ flex: 1 }}>
         <Text kind="strong">{formatCoordinate(reading.at)}</Text>
         <Text kind="small" tone="muted">
-          {describeReading(reading, units)}
+          {describeReading(reading, units) || 'Accuracy not recorded'}
         </Text>
       </View>
       <IconButton icon="content-copy" label="Copy coordinates" onPress={() => copy(reading.at)} />

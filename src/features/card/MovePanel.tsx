@@ -50,7 +50,7 @@ export function MovePanel({ feature }: { feature: Feature }) {
         }
         onClose={() => selection.setMoving(false)}
       />
-      <Text tone="muted">Drag the map until the crosshair is on the new place.</Text>
+      <Text tone="muted">Put the crosshair on the new place.</Text>
       <Row>
         <Button
           large

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { formatNumber } from '@core/units/number';
+import { ExportSheet } from '@features/exchange/ExportSheet';
 import { GeofenceList, useGeofenceCount } from '@features/geofences/GeofenceList';
 import { LayerList } from '@features/layers/LayerList';
 import { NewLayerSheet } from '@features/layers/NewLayerSheet';
@@ -82,6 +83,7 @@ export function DataScreen() {
         />
       )}
       {sheet === 'layer' && <NewLayerSheet onCreated={() => setKind('Layers')} onClose={close} />}
+      {sheet === 'export' && <ExportSheet subject={{ kind: 'everything' }} onClose={close} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { ExportSheet } from '@features/exchange/ExportSheet';
 import { ProBadge } from '@features/plans/ProBadge';
 import { useProTool } from '@features/plans/useProTool';
 import { useApp } from '@features/shell/appContext';
@@ -41,6 +42,7 @@ export function LayerMenu({ layerId, onClose, onDeleted }: Props) {
     case 'style':
       return <LayerStyleSheet layer={layer} onClose={onClose} />;
     case 'export':
+      return <ExportSheet subject={{ kind: 'layer', layerId }} onClose={onClose} />;
     case 'rename':
       return (
         <PromptSheet

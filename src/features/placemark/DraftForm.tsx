@@ -50,6 +50,7 @@ export function DraftForm({ draft, saved, onDone }: Props) {
 
   const saving = useSubmit(async () => {
     setTried(true);
+    if (errors.size) return;
     const feature = await drafts.save();
     platform.device.buzz();
     if (feature) notices.show(`Saved ${featureTitle(feature)}.`);
@@ -60,7 +61,8 @@ export function DraftForm({ draft, saved, onDone }: Props) {
     draft.edited || averaging ? setQuestion('discard') : notices.attempt(discard);
   useHardwareBack(close, useIsFocused());
 
-  const failure = saving.error ?? unkept;
+  const [mistake] = tried ? errors : [];
+  const failure = mistake?.join(': ') ?? saving.error ?? unkept;
   const footer = (
     <>
       {failure ? <Banner tone="danger" text={failure} /> : null}

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SymbolSet } from '@core/model/symbolSet';
 import { formatCount } from '@core/units/number';
+import { useProTool } from '@features/plans/useProTool';
 import { useApp } from '@features/shell/appContext';
+import { Banner } from '@ui/Banner';
 import { Button } from '@ui/Button';
 import { Card } from '@ui/Card';
 import { ConfirmSheet } from '@ui/ConfirmSheet';
@@ -18,15 +20,11 @@ import { useSubmit } from '@ui/useSubmit';
 import { SymbolMark } from './SymbolMark';
 
 export function SymbolSetCard({ set: { id, name, symbols } }: { set: SymbolSet }) {
-  const { symbolSets, entitlement, notices, platform } = useApp();
+  const { symbolSets, platform } = useApp();
   const [step, setStep] = useState<'rename' | 'delete' | SymbolSet['symbols'][number] | null>(null);
   const onClose = () => setStep(null);
-  const adding = useSubmit(() =>
-    notices.attempt(async () => {
-      entitlement.require('customSymbols');
-      await symbolSets.addImages(id, await platform.device.pickFiles());
-    }),
-  );
+  const { guard } = useProTool('customSymbols');
+  const adding = useSubmit(async () => symbolSets.addImages(id, await platform.device.pickFiles()));
 
   return (
     <Card>
@@ -72,8 +70,9 @@ export function SymbolSetCard({ set: { id, name, symbols } }: { set: SymbolSet }
         icon="image-plus"
         label="Add pictures"
         busy={adding.busy}
-        onPress={adding.submit}
+        onPress={guard(adding.submit)}
       />
+      {adding.error ? <Banner tone="danger" text={adding.error} /> : null}
       {step === 'rename' && (
         <PromptSheet
           title="Rename symbol set"

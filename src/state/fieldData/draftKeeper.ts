@@ -17,6 +17,8 @@ interface State {
   unkept: string | null;
 }
 
+export type DraftKeeper = Awaited<ReturnType<typeof openDraftKeeper>>;
+
 /** Holds the one draft. Typing shows at once and is stored behind it; all else waits for its write. */
 export async function openDraftKeeper(ledger: Ledger) {
   const found = (await ledger.vault.read(DRAFT, draftSchema)) ?? null;

@@ -5,21 +5,20 @@ import { isShape } from '@core/features/symbols';
 import type { LonLat } from '@core/geo/types';
 import { type Draft, draftSchema } from '@core/model/draft';
 import { type Feature, placedAt, type Placing } from '@core/model/feature';
-import { MAX_PHOTOS } from '@core/model/photo';
 import { readingOf } from '@core/position/fix';
 import { requireName } from '@core/text/names';
 import type { PhotoFiles } from '@data/field/photoFiles';
-import type { Picture } from '@platform/media';
 import type { Account } from '@state/account';
 import type { Base } from '@state/base';
 import type { Maps } from '@state/maps';
 import type { Position } from '@state/position';
 
 import { openDraftKeeper } from './draftKeeper';
+import { createDraftPhotos } from './draftPhotos';
 import type { Features } from './features';
 import type { Layers } from './layers';
 import type { Ledger } from './ledger';
-import { type Photos, requireRoomForPhoto } from './photos';
+import type { Photos } from './photos';
 
 export interface Spot {
   at: LonLat;
@@ -33,10 +32,11 @@ type Stores = Base &
 
 /** The placemark, or the change to a feature, that is open in the editor. */
 export async function openDrafts(stores: Stores, ledger: Ledger, photoFiles: PhotoFiles) {
-  const { platform, position, mapView, entitlement, layers, features, photos } = stores;
-  const { store, current, flush, show, amend, end } = await openDraftKeeper(ledger);
-
-  const photosOf = (draft: Draft) => draftPhotos(draft, features.get(draft.id));
+  const { platform, position, mapView, entitlement, layers, features } = stores;
+  const keeper = await openDraftKeeper(ledger);
+  const { store, current, flush, show } = keeper;
+  const { recover, afterPhotos, ...photoActions } = createDraftPhotos(stores, keeper, photoFiles);
+  const end: typeof keeper.end = (finish) => afterPhotos(() => keeper.end(finish));
   const change = (part: Partial<Draft>) => show({ ...current(), ...part, edited: true });
 
   /** What the map's coordinate bar shows: the user while it follows them, or else the crosshair. */
@@ -55,17 +55,9 @@ export async function openDrafts(stores: Stores, ledger: Ledger, photoFiles: Pho
     return true;
   }
 
-  async function addPhoto(picture: Picture, at?: LonLat): Promise<void> {
-    await photos.adopt(picture, at ? { lon: at[0], lat: at[1] } : {}, (photo) =>
-      amend((draft) => {
-        requireRoomForPhoto(photosOf(draft));
-        return { addedPhotos: [...draft.addedPhotos, photo] };
-      }),
-    );
-  }
-
   return {
     ...store,
+    ...photoActions,
     flush,
 
     start: (spot?: Spot) =>
@@ -87,7 +79,7 @@ export async function openDrafts(stores: Stores, ledger: Ledger, photoFiles: Pho
       if (!draft || !restored) return;
       if (!draft.isNew) await features.find(draft.id);
       store.setState({ restored: false });
-      for (const picture of await platform.gallery.pickedWhileDead()) await addPhoto(picture);
+      await recover();
     },
 
     set: (part: Partial<Pick<Draft, 'name' | 'note' | 'layerId'>>) => change(part),
@@ -105,34 +97,6 @@ export async function openDrafts(stores: Stores, ledger: Ledger, photoFiles: Pho
       if (shape && shape !== current().symbol?.shape && !isShape(shape))
         entitlement.require('customSymbols');
       change({ symbol });
-    },
-
-    /** A photo from the camera is of where the user stands now. */
-    addTakenPhoto(picture: Picture): Promise<void> {
-      const { fix, stale } = position.getState();
-      return addPhoto(picture, stale ? undefined : fix?.at);
-    },
-
-    /** False if the gallery may not be opened. */
-    async pickPhotos(): Promise<boolean> {
-      const held = photosOf(current());
-      requireRoomForPhoto(held);
-      // Android may kill the app behind the picker.
-      await amend(() => ({}));
-      const picked = await platform.gallery.pick(MAX_PHOTOS - held.length);
-      if (picked === 'denied') return false;
-      for (const picture of picked) await addPhoto(picture);
-      return true;
-    },
-
-    /** A saved photo's file stays until the draft is saved. */
-    async removePhoto(id: string): Promise<void> {
-      const own = current().addedPhotos.filter((photo) => photo.id === id);
-      await amend(({ addedPhotos, removedPhotoIds }) => ({
-        addedPhotos: addedPhotos.filter((photo) => photo.id !== id),
-        removedPhotoIds: [...removedPhotoIds, id],
-      }));
-      await photoFiles.remove(own);
     },
 
     /** The feature arrives and the draft goes in one commit. If that fails, the draft stays. */
