@@ -1,7 +1,7 @@
 import type { JobName, PageMessage } from '@core/engine/protocol';
 import { isUserError, Refused, type JobHandler } from '@engine/job';
 
-import { openBridge } from './bridge';
+import { openBridge, type Ask } from './bridge';
 import { createOutput, openInput } from './hostFiles';
 
 /** A family's modules are evaluated when its first job arrives. */
@@ -16,6 +16,9 @@ async function handlerOf(job: JobName): Promise<JobHandler> {
 }
 
 async function run(job: JobName, input: unknown): Promise<PageMessage> {
+  let ended = false;
+  // Whatever a failed job leaves running must not reach the next job's files.
+  const ask: Ask = (...request) => (ended ? new Promise(() => {}) : bridge.ask(...request));
   try {
     const handler = await handlerOf(job);
     const result = await handler(input, {
@@ -28,8 +31,10 @@ async function run(job: JobName, input: unknown): Promise<PageMessage> {
     if (error instanceof Refused) return { type: 'done', result: error.refusal };
     const message = error instanceof Error ? error.message : String(error);
     return { type: 'failed', message, forUser: isUserError(error) };
+  } finally {
+    ended = true;
   }
 }
 
-const { tell, ask } = openBridge(({ job, input }) => void run(job, input).then(tell));
-tell({ type: 'ready' });
+const bridge = openBridge(({ job, input }) => void run(job, input).then(bridge.tell));
+bridge.tell({ type: 'ready' });
