@@ -78,8 +78,6 @@ export async function startEmulators(only: ('auth' | 'firestore' | 'functions')[
   const cli = spawn('firebase', args, {
     cwd: folder,
     stdio: ['ignore', 'pipe', 'inherit'],
-    // Ctrl-C must reach it once, from `stop`: a second signal would leave Java running.
-    detached: true,
     env: {
       ...process.env,
       METADATA_SERVER_DETECTION: 'none',
@@ -92,7 +90,8 @@ export async function startEmulators(only: ('auth' | 'firestore' | 'functions')[
     },
   });
   const exited = once(cli, 'close');
-  const interrupt = () => void (cli.killed || cli.kill('SIGINT'));
+  // Not SIGINT: after the one from Ctrl-C, a second makes the CLI leave Java running.
+  const interrupt = () => void (cli.killed || cli.kill('SIGTERM'));
   process.once('exit', interrupt);
   async function stop() {
     interrupt();

@@ -66,7 +66,7 @@ test('a user makes an account, then signs in with a password, a code and a new p
     await expect(app.field('Code')).toBeVisible();
     const replaced = await latestCode(email);
     await app.button('Send a new code').click();
-    await expect(app.text('A new code is on its way.')).toBeVisible();
+    await expect(app.text('We sent a new code')).toBeVisible();
     await app.field('Code').fill(replaced);
     await expect(app.text(/wrong or has expired/)).toBeVisible();
     await app.look('sign-in-code');

@@ -59,7 +59,8 @@ export function createRouter(name: FunctionName, routes: Route[], connect: () =>
     response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
     try {
       const found = byPath.get(name + request.path);
-      const cacheS = request.method === 'GET' && found?.endpoint.cacheS;
+      const cacheS =
+        request.method === 'GET' && found?.endpoint.access === 'open' && found.endpoint.cacheS;
       if (!found || !(request.method === 'POST' || cacheS)) {
         throw new ApiError('notFound', 'The server does not know this request. Update the app.');
       }

@@ -23,16 +23,20 @@ interface Props {
 }
 
 export function CodeStep({ login, onBack, onDone }: Props) {
-  const { session, notices } = useApp();
+  const { session } = useApp();
   const [code, setCode] = useState('');
+  const [resent, setResent] = useState(false);
+  const [tried, setTried] = useState<string>();
   useHardwareBack(onBack);
-  const check = useSubmit((typed: string) =>
-    session.signInWithCode({ ...login, code: typed }).then(onDone),
-  );
+  const check = useSubmit(async (typed: string) => {
+    setTried(typed);
+    await session.signInWithCode({ ...login, code: typed });
+    onDone();
+  });
   const resend = useSubmit(async () => {
     await session.sendCode(login.email);
     setCode('');
-    notices.show('A new code is on its way. The earlier one no longer works.');
+    setResent(true);
   });
 
   function onChangeText(typed: string) {
@@ -53,8 +57,8 @@ export function CodeStep({ login, onBack, onDone }: Props) {
       }
     >
       <Text>
-        We sent a code to <Text kind="strong">{login.email}</Text>. It works once, for{' '}
-        {CODE_MINUTES} minutes.
+        We sent {resent ? 'a new' : 'a'} code to <Text kind="strong">{login.email}</Text>. It works
+        once, for {CODE_MINUTES} minutes.
       </Text>
       <TextField
         autoFocus
@@ -63,7 +67,7 @@ export function CodeStep({ login, onBack, onDone }: Props) {
         inputMode="numeric"
         autoComplete="one-time-code"
         value={code}
-        error={check.error}
+        error={code === tried ? check.error : undefined}
         onChangeText={onChangeText}
       />
       <Button kind="text" label="Send a new code" busy={resend.busy} onPress={resend.submit} />

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import type { Product } from '@core/account/products';
+import { type Product, subscriptionOf } from '@core/account/products';
 import { ApiError } from '@core/api/errors';
 import { type Purchase, receiptSchema, verifyPurchase } from '@core/api/purchases';
 import { UserError } from '@core/errors';
@@ -129,7 +129,9 @@ export async function openPurchases(base: Base, api: Api, session: Session) {
     const { id: userId, owned: before } = await session.refresh();
     const receipts = await platform.billing.restore();
     const refusals: string[] = [];
-    for (const receipt of receipts.filter(({ itemId }) => !before.includes(itemId))) {
+    // A subscription that is already held may still have a new receipt.
+    const due = receipts.filter(({ itemId }) => subscriptionOf(itemId) || !before.includes(itemId));
+    for (const receipt of due) {
       const { reason } = await api.call(verifyPurchase, receipt, { userId });
       if (reason) refusals.push(reason);
     }

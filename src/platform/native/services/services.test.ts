@@ -8,6 +8,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 const network = jest.fn(() => Promise.reject(new TypeError('Network request failed')));
 globalThis.fetch = network;
+// The SDK leaves its time-out running when a request fails.
+jest.useFakeTimers();
 
 test('a build with no Firebase project has no back end, and no build has a store', async () => {
   const { backEnd, billing } = nativeServices();
