@@ -22,6 +22,7 @@ module.exports = {
     {
       displayName: 'native',
       preset: 'jest-expo',
+      transform: { '\\.mjs$': 'babel-jest' },
       moduleNameMapper,
       testMatch: ['<rootDir>/src/platform/native/**/*.test.ts', '<rootDir>/src/**/*.test.tsx'],
       transformIgnorePatterns: ['/node_modules/(@babel|react-native-reanimated/plugin)/'],

@@ -14,7 +14,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
       aria-label={label}
       style={[styles.group, { borderColor: outline, backgroundColor: surface }]}
     >
-      {options.map((option) => {
+      {options.map((option, index) => {
         const on = option.value === value;
         return (
           <Touch
@@ -22,7 +22,11 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             role="radio"
             aria-checked={on}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, on && { backgroundColor: tint }]}
+            style={[
+              styles.segment,
+              index > 0 && { borderLeftWidth: 1, borderColor: outline },
+              on && { backgroundColor: tint },
+            ]}
           >
             <Text kind={on ? 'smallStrong' : 'small'} style={styles.label}>
               {option.label}
