@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { addCulverts } from '../fixtures/attributes/culverts';
 import { expect, test } from './support/app';
 import { seed } from './support/seed';
@@ -62,6 +64,12 @@ test('Pro retypes a field without losing a value, then edits rows in bulk', asyn
   await expect(app.button('Material of Culvert 111: empty')).toBeInViewport();
   await expect(page.getByRole('checkbox', { name: 'Culvert 117' })).toBeInViewport();
   await app.look('table-selected');
+
+  await app.button('Export').click();
+  const download = page.waitForEvent('download');
+  await app.button(/^CSV/).click();
+  const exported = readFileSync(await (await download).path(), 'utf8');
+  expect(exported.match(/Culvert \d+/g)).toHaveLength(20);
 
   await app.button('Move').click();
   await app.field('Name').fill('Bridges');

@@ -3,8 +3,12 @@ import { lineLengthM, ringAreaM2 } from '@core/geo/measure';
 
 import { isArea, outlineOf, type Shape } from './shape';
 
+/** Past this, working the figures out at every edit would hold up the next. */
+const MOST_VERTICES = 2000;
+
 /** A length needs two points. An area needs three, and sides that do not cross. */
 export function measureShape(shape: Shape) {
+  if (shape.vertices.length > MOST_VERTICES) return { crossed: false, lengthM: null, areaM2: null };
   const crossed = isArea(shape) && crossesItself(shape.vertices);
   return {
     crossed,

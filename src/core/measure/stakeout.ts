@@ -1,17 +1,20 @@
 import { Geodesic } from 'geographiclib-geodesic';
 
-import { anchorOf } from '@core/features/geometry';
+import type { Contents } from '@core/features/contents';
+import { nearby } from '@core/features/nearby';
 import { toRadians } from '@core/geo/angles';
-import { distanceM } from '@core/geo/sphere';
+import { EARTH_RADIUS_M } from '@core/geo/sphere';
 import type { LonLat } from '@core/geo/types';
-import type { Feature } from '@core/model/feature';
 import { type Fix, isMeasured } from '@core/position/fix';
+import { sortBy } from '@core/sortBy';
 
 export const STAKEOUT_M = 10;
 
 /** The bull's-eye stays a little past where it appears, so that a wandering fix cannot flick it. */
 const LEAVE_M = 12;
 const FINEST_M = 0.02;
+const WIDENING = 4;
+const HALF_WORLD_M = Math.PI * EARTH_RADIUS_M;
 
 /** How far to move to stand on the target. */
 export interface Approach {
@@ -45,11 +48,11 @@ export function approachOf(fix: Fix, target: LonLat, wasClose: boolean): Approac
   };
 }
 
-export function nearestOf(features: readonly Feature[], from: LonLat): Feature | undefined {
-  let nearest: { feature?: Feature; awayM: number } = { awayM: Infinity };
-  for (const feature of features) {
-    const awayM = distanceM(from, anchorOf(feature.geometry));
-    if (awayM < nearest.awayM) nearest = { feature, awayM };
+/** Looks further and further out, so that a large layer costs no more than a small one. */
+export function nearestOf(contents: Contents, from: LonLat, wanted: (id: string) => boolean) {
+  for (let reachM = STAKEOUT_M; reachM < WIDENING * HALF_WORLD_M; reachM *= WIDENING) {
+    const found = nearby(contents, from, reachM).filter(({ feature }) => wanted(feature.id));
+    if (found.length) return sortBy(found, ({ distanceM }) => distanceM)[0]?.feature;
   }
-  return nearest.feature;
+  return undefined;
 }

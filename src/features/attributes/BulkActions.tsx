@@ -5,6 +5,7 @@ import type { Column } from '@core/attributes/columns';
 import { TYPE_NOUNS } from '@core/features/geometry';
 import type { Layer } from '@core/model/layer';
 import { formatCount } from '@core/units/number';
+import { ExportSheet } from '@features/exchange/ExportSheet';
 import { useShowFeature } from '@features/layers/useShowFeature';
 import { useApp } from '@features/shell/appContext';
 import { BarButton } from '@ui/BarButton';
@@ -45,6 +46,7 @@ export function BulkActions({ layer, columns, ids, onDone }: Props) {
       <BarButton primary icon="pencil-outline" label="Set value" onPress={() => setOpen('value')} />
       {only && <BarButton icon="map-outline" label="Show" onPress={() => showFeature(only)} />}
       <BarButton icon="layers-outline" label="Move" onPress={() => setOpen('move')} />
+      <BarButton icon="export-variant" label="Export" onPress={() => setOpen('export')} />
       <BarButton icon="delete-outline" label="Delete" onPress={() => setOpen('delete')} />
       {open === 'value' && (
         <ValueSheet
@@ -54,6 +56,12 @@ export function BulkActions({ layer, columns, ids, onDone }: Props) {
         />
       )}
       {open === 'move' && <MoveSheet {...sheet} layer={layer} />}
+      {open === 'export' && (
+        <ExportSheet
+          subject={{ kind: 'features', layerId: layer.id, featureIds: [...ids] }}
+          onClose={onClose}
+        />
+      )}
       {open === 'delete' && (
         <ConfirmSheet
           danger

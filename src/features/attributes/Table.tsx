@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import {
   Animated,
   type NativeScrollEvent,
@@ -35,6 +35,8 @@ export function Table({ columns, rows, order, selection, onColumn, onCell }: Pro
   const fitting = Math.ceil((useWindowDimensions().width - NAME_WIDTH) / CELL_WIDTH);
   const [scrolled] = useState(() => new Animated.Value(0));
   const [passed, setPassed] = useState(0);
+  const list = useRef<FlashListRef<Feature>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [order]);
 
   const across = useMemo(() => {
     const first = Math.max(0, passed - STRIDE);
@@ -77,7 +79,7 @@ export function Table({ columns, rows, order, selection, onColumn, onCell }: Pro
         />
         <FlashList
           testID="rows"
-          scrollEventThrottle={1}
+          ref={list}
           data={rows}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"

@@ -24,5 +24,5 @@ export function useShapeFigures(sketch: Sketch) {
         { label: 'Perimeter', ...length },
       ]
     : [{ label: 'Distance', ...length }];
-  return { figures, lengthM, crossed, complete: (closed ? areaM2 : lengthM) !== null };
+  return { figures, lengthM, crossed, complete: !crossed && vertices.length >= (closed ? 3 : 2) };
 }

@@ -21,7 +21,8 @@ export function createBulkEdits({ entitlement, layers, features }: Account & Fie
   ) {
     entitlement.require('bulkEditing');
     await features.load(layerId);
-    return features.change(() => describe(features.list(layerId).filter(({ id }) => ids.has(id))));
+    const isHere = (each?: Feature): each is Feature => each?.layerId === layerId;
+    return features.change(() => describe([...ids].map(features.get).filter(isHere)));
   }
 
   return {

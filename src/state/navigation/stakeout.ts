@@ -85,13 +85,14 @@ export function createStakeout(stores: Base & Account & Position & FieldData, go
       if (how === 'skipped') skipped.add(featureId);
       else await saveVisits(layerId, [...visited.add(featureId)]);
 
-      const left = features.list(layerId).filter(({ id }) => !visited.has(id) && id !== featureId);
-      if (left.every(({ id }) => skipped.has(id))) left.forEach(({ id }) => skipped.delete(id));
+      const contents = features.getState().contents[layerId];
       const from = position.getState().fix?.at ?? target.at;
-      const next = nearestOf(
-        left.filter(({ id }) => !skipped.has(id)),
-        from,
-      );
+      const wanted = (id: string) => id !== featureId && !visited.has(id) && !skipped.has(id);
+      let next = contents && nearestOf(contents, from, wanted);
+      if (contents && !next) {
+        skipped.forEach((id) => id === featureId || skipped.delete(id));
+        next = nearestOf(contents, from, wanted);
+      }
       await (next ? goTo.start(targetAt(next)) : goTo.stop());
 
       const undo = () => saveVisits(layerId, before).then(() => goTo.start(target));
