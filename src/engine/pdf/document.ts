@@ -2,10 +2,12 @@ import { PDF } from '@libpdf/core';
 
 import { UserError } from '@core/errors';
 import { Refused, type Bytes, type InputFile } from '@engine/job';
+import { wasmPart } from '@engine/page/parts';
 
 import { entriesOf } from './entries';
 import { readPage, type Page } from './page';
-import { DAMAGED_PDF } from './recipe';
+import { DAMAGED_PDF, type PdfSource } from './recipe';
+import { withSharedFonts } from './sharedFonts';
 
 /** Both the parser and the renderer hold a page's share of the file in memory. */
 const MAX_PDF_MB = 400;
@@ -19,16 +21,13 @@ function isCutOff(bytes: Bytes): boolean {
 }
 
 /** Reads the whole file, which a PDF's scattered objects call for, and lists its pages. */
-export async function readPdf(
-  file: InputFile,
-  password?: string,
-): Promise<{ bytes: Bytes; pages: Page[] }> {
+export async function readPdf(file: InputFile, password?: string) {
   if (file.size > MAX_PDF_MB * 1e6) {
     throw new UserError(
       `This PDF is larger than the limit of ${MAX_PDF_MB} MB. Export it as a GeoTIFF or in parts.`,
     );
   }
-  const bytes = await file.read(0, file.size);
+  const [bytes, pdfium] = await Promise.all([file.read(0, file.size), wasmPart('pdfium')]);
   if (isCutOff(bytes)) {
     throw new UserError('This PDF is cut off before its end. Download or copy it again.');
   }
@@ -39,7 +38,16 @@ export async function readPdf(
       : 'This PDF needs a password.';
     throw new Refused({ outcome: 'password', message });
   }
-  const pages = pdf?.getPages().map(({ dict }, index) => readPage(entriesOf(pdf, dict), index));
-  if (!pages?.length) throw new UserError(DAMAGED_PDF);
-  return { bytes, pages };
+  if (!pdf?.getPageCount()) throw new UserError(DAMAGED_PDF);
+  return {
+    pages: pdf.getPages().map(({ dict }, index) => readPage(entriesOf(pdf, dict), index)),
+
+    /** Gives the file up to the workers that will draw `page`. No page can be read after this. */
+    async handOver(page: Page): Promise<PdfSource> {
+      const blob = new Blob([((await withSharedFonts(pdf, page.index)) as Bytes | null) ?? bytes]);
+      // Frees the bytes before PDFium copies them, on WebViews that can, and not at the next collection.
+      bytes.buffer.transfer?.(0);
+      return { pdfium, file: blob, password: password ?? '' };
+    },
+  };
 }

@@ -4,7 +4,6 @@ import { UserError } from '@core/errors';
 import { applyTransform, invertTransform } from '@core/georef/transform';
 import type { Frame } from '@core/model/sheet';
 import { Refused, type InputFile } from '@engine/job';
-import { wasmPart } from '@engine/page/parts';
 import { extentOf, outline } from '@engine/raster/outline';
 import type { OpenRaster, Pixel } from '@engine/raster/source';
 
@@ -15,6 +14,7 @@ import { WHOLE_PAGE } from './page';
 import { picturesOf } from './picture';
 import type { PdfRecipe } from './recipe';
 
+const MAX_FRAMES = 2000;
 const NO_SUCH_FRAME = 'This PDF has no such page or inset.';
 
 function describeFrames(frames: PdfFrame[]): Frame[] {
@@ -26,26 +26,20 @@ function describeFrames(frames: PdfFrame[]): Frame[] {
   });
 }
 
-async function openDocument(file: InputFile, password = '') {
-  const [pdfium, { bytes, pages }] = await Promise.all([
-    wasmPart('pdfium'),
-    readPdf(file, password),
-  ]);
-  return { pages, source: { pdfium, file: new Blob([bytes]), password } };
-}
-
 /** One whole page, for the user to place. */
 export async function openPdfPage(file: InputFile, pageIndex: number, password?: string) {
-  const { source, pages } = await openDocument(file, password);
+  const { pages, handOver } = await readPdf(file, password);
   const page = pages[pageIndex];
   if (!page) throw new UserError(NO_SUCH_FRAME);
-  return { ...picturesOf(source, page, WHOLE_PAGE), pageCount: pages.length };
+  return { ...picturesOf(await handOver(page), page, WHOLE_PAGE), pageCount: pages.length };
 }
 
 export const openPdf: OpenRaster<PdfRecipe> = async (file, { password, crs, frameKey }) => {
-  const { source, pages } = await openDocument(file, password);
+  const { pages, handOver } = await readPdf(file, password);
   const frames = pages.flatMap((page) => readFrames(page, crs));
   if (!frames.length) throw new Refused({ outcome: 'no-location', message: NO_LOCATION });
+  if (frames.length > MAX_FRAMES)
+    throw new UserError('This PDF has more than 2,000 pages and insets. Export it in parts.');
   const frame = frames.find(({ key }) => !frameKey || key === frameKey);
   if (!frame) throw new UserError(NO_SUCH_FRAME);
   const { placed, extent } = frame;
@@ -57,7 +51,7 @@ export const openPdf: OpenRaster<PdfRecipe> = async (file, { password, crs, fram
 
   // A main map keeps its collar and legend. Around an inset lies a map of somewhere else.
   const window = frame.isInset ? extentOf(frame.neatline) : WHOLE_PAGE;
-  const pictures = picturesOf(source, frame.page, window);
+  const pictures = picturesOf(await handOver(frame.page), frame.page, window);
   const { pageWidthPx, pageHeightPx, leftPx, topPx } = pictures.picture.recipe;
   const pixelAt = ([u, v]: XY): Pixel => [u * pageWidthPx - leftPx, v * pageHeightPx - topPx];
   const toFraction = invertTransform(placed.toCrs);

@@ -11,7 +11,7 @@ const LIMIT_IMAGE_CACHE = 0x200;
 const FLAGS = DRAW_ANNOTATIONS | RED_FIRST | LIMIT_IMAGE_CACHE;
 
 /** Each band strokes anew every path that touches it, so PDFium draws far more rows than one read takes. */
-const DRAWN_BYTES = 32 << 20;
+const DRAWN_BYTES = 20 << 20;
 const READ_ROWS = 64;
 
 /** A worker serves one job, so the page that it parsed for the preview is the one to draw in full. */

@@ -74,7 +74,7 @@ export function PictureView({ uri, picture: { widthPx, heightPx }, camera, pins 
         <View collapsable={false} style={styles.centred}>
           <Animated.View testID="picture" style={[whole, styles.inert, placed]}>
             <Image
-              alt="The picture to place"
+              accessibilityLabel="The picture to place"
               source={{ uri }}
               allowDownscaling={false}
               cachePolicy="none"
@@ -84,10 +84,10 @@ export function PictureView({ uri, picture: { widthPx, heightPx }, camera, pins 
           </Animated.View>
         </View>
       </GestureDetector>
+      <CrosshairMark />
       {pins.map((pin, index) => (
         <Pinned key={index} {...pin} view={view} whole={whole} />
       ))}
-      <CrosshairMark />
       <View style={styles.zoom}>
         <IconButton kind="floating" icon="plus" label="Zoom in" onPress={() => zoomBy(2)} />
         <IconButton kind="floating" icon="minus" label="Zoom out" onPress={() => zoomBy(0.5)} />

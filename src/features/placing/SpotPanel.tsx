@@ -31,7 +31,7 @@ export function SpotPanel() {
   return (
     <>
       <SheetHeader title={`Where is point ${(seeking?.index ?? 0) + 1}?`} onClose={backToPicture} />
-      <Text tone="muted">Move the map until the crosshair is on the same spot.</Text>
+      <Text tone="muted">Bring the same spot under the crosshair.</Text>
       <Button large label="Use this spot" onPress={() => notices.attempt(take)} />
     </>
   );
