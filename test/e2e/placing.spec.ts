@@ -136,3 +136,26 @@ test('a sheet placed by three points shows the dot where the original does', asy
     await app.map.ready();
   });
 });
+
+test('a photo from the gallery opens for placing, and leaves nothing if no point is added', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.pick('Map from a photo', {
+    name: 'sign.png',
+    mimeType: 'image/png',
+    buffer: await page.screenshot(),
+  });
+  const picture = page.getByTestId('picture');
+  await expect(picture.locator('img')).toBeVisible();
+  await app.look('place-start');
+  const { x } = (await picture.boundingBox())!;
+  await page.mouse.move(200, 300);
+  await page.mouse.down();
+  await page.mouse.move(100, 300, { steps: 5 });
+  await page.mouse.up();
+  await expect.poll(async () => (await picture.boundingBox())!.x).toBeLessThan(x - 50);
+  await app.button('Close').click();
+  await expect(app.text('No maps yet.')).toBeVisible();
+});

@@ -42,11 +42,9 @@ export async function readPdf(file: InputFile, password?: string) {
   return {
     pages: pdf.getPages().map(({ dict }, index) => readPage(entriesOf(pdf, dict), index)),
 
-    /** Gives the file up to the workers that will draw `page`. No page can be read after this. */
-    async handOver(page: Page): Promise<PdfSource> {
+    /** The file as the workers that draw `page` need it. */
+    async sourceFor(page: Page): Promise<PdfSource> {
       const blob = new Blob([((await withSharedFonts(pdf, page.index)) as Bytes | null) ?? bytes]);
-      // Frees the bytes before PDFium copies them, on WebViews that can, and not at the next collection.
-      bytes.buffer.transfer?.(0);
       return { pdfium, file: blob, password: password ?? '' };
     },
   };

@@ -28,14 +28,14 @@ function describeFrames(frames: PdfFrame[]): Frame[] {
 
 /** One whole page, for the user to place. */
 export async function openPdfPage(file: InputFile, pageIndex: number, password?: string) {
-  const { pages, handOver } = await readPdf(file, password);
+  const { pages, sourceFor } = await readPdf(file, password);
   const page = pages[pageIndex];
   if (!page) throw new UserError(NO_SUCH_FRAME);
-  return { ...picturesOf(await handOver(page), page, WHOLE_PAGE), pageCount: pages.length };
+  return { ...picturesOf(await sourceFor(page), page, WHOLE_PAGE), pageCount: pages.length };
 }
 
 export const openPdf: OpenRaster<PdfRecipe> = async (file, { password, crs, frameKey }) => {
-  const { pages, handOver } = await readPdf(file, password);
+  const { pages, sourceFor } = await readPdf(file, password);
   const frames = pages.flatMap((page) => readFrames(page, crs));
   if (!frames.length) throw new Refused({ outcome: 'no-location', message: NO_LOCATION });
   if (frames.length > MAX_FRAMES)
@@ -51,7 +51,7 @@ export const openPdf: OpenRaster<PdfRecipe> = async (file, { password, crs, fram
 
   // A main map keeps its collar and legend. Around an inset lies a map of somewhere else.
   const window = frame.isInset ? extentOf(frame.neatline) : WHOLE_PAGE;
-  const pictures = picturesOf(await handOver(frame.page), frame.page, window);
+  const pictures = picturesOf(await sourceFor(frame.page), frame.page, window);
   const { pageWidthPx, pageHeightPx, leftPx, topPx } = pictures.picture.recipe;
   const pixelAt = ([u, v]: XY): Pixel => [u * pageWidthPx - leftPx, v * pageHeightPx - topPx];
   const toFraction = invertTransform(placed.toCrs);

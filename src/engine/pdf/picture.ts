@@ -8,8 +8,9 @@ const PIXELS_PER_POINT = 300 / 72;
 const MAX_PIXELS = 312e6;
 const MAX_SIDE_PX = 40_000;
 const PREVIEW_SIDE_PX = 1024;
-/** PDFium copies a page's streams into each worker that draws it. */
-const MOST_BYTES_FOR_TWO_READERS = 60e6;
+
+/** Each worker that draws a page holds all of it, parsed, so a larger file gets fewer. */
+const readersFor = ({ size }: Blob) => (size > 60e6 ? 1 : size > 20e6 ? 2 : 3);
 
 /** The part of a page within `window`, which is in fractions of it, at 300 dpi and as a preview. */
 export function picturesOf(source: PdfSource, page: Page, [left, top, right, bottom]: Box) {
@@ -23,7 +24,7 @@ export function picturesOf(source: PdfSource, page: Page, [left, top, right, bot
       widthPx: pixels(widthPt),
       heightPx: pixels(heightPt),
       recipe: { ...source, pageIndex: page.index, pageWidthPx, pageHeightPx, leftPx, topPx },
-      maxReaders: source.file.size > MOST_BYTES_FOR_TWO_READERS ? 1 : 2,
+      maxReaders: readersFor(source.file),
     };
   };
   const scale = Math.min(

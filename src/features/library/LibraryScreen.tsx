@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { type Arrangement, arrangeMaps } from '@core/library/arrange';
 import { useLivePosition } from '@features/gps/useLivePosition';
 import { CopyingRows } from '@features/import/CopyingRows';
+import { useOpenPlacing } from '@features/placing/useOpenPlacing';
 import { useApp } from '@features/shell/appContext';
 import { Chips } from '@ui/Chips';
 import { ChoiceSheet } from '@ui/ChoiceSheet';
@@ -39,6 +40,12 @@ export function LibraryScreen() {
   );
   const menuMap = menuId === null ? undefined : maps[menuId];
 
+  const openPlacing = useOpenPlacing();
+  async function placePhoto() {
+    const id = await imports.adoptPhoto();
+    if (id) openPlacing(id);
+  }
+
   const actions = all.length > 0 && (
     <>
       {query === null ? (
@@ -60,7 +67,21 @@ export function LibraryScreen() {
   );
 
   return (
-    <Screen kind="tab" title="Library" actions={actions} scroll={false}>
+    <Screen
+      kind="tab"
+      title="Library"
+      actions={
+        <>
+          <IconButton
+            icon="image-plus-outline"
+            label="Map from a photo"
+            onPress={() => notices.attempt(placePhoto)}
+          />
+          {actions}
+        </>
+      }
+      scroll={false}
+    >
       {query === null || !all.length ? (
         <AddMapButtons />
       ) : (
@@ -73,6 +94,7 @@ export function LibraryScreen() {
       {shown.length ? (
         <FlashList
           data={shown}
+          scrollEventThrottle={1}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

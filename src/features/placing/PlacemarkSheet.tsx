@@ -44,6 +44,7 @@ export function PlacemarkSheet({ onChoose, onClose }: Props) {
       <SearchField label="Search placemarks" value={query} onChangeText={setQuery} />
       <FlashList
         data={found}
+        scrollEventThrottle={1}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -37,6 +37,8 @@ interface State {
   awaited: string | null;
 }
 
+const PHOTO_NAME = 'Map from a photo';
+
 /** Takes in whatever the user picks or another app hands over. */
 export function createImports(stores: Base & Account & Maps & Exchange) {
   const { platform, engine, entitlement, library, tiling, dataImport, notices } = stores;
@@ -165,6 +167,21 @@ export function createImports(stores: Base & Account & Maps & Exchange) {
     );
   }
 
+  /** Takes a file with no location data into the library, and gives the map to be placed. */
+  const adopt = (fileName: string, path: string) =>
+    inTurn(async () => {
+      const format = await formatOf(path);
+      return shelve(fileName, path, {
+        state: 'unplaced',
+        fileType: format === 'pdf' ? 'pdf' : 'picture',
+        draftPlacement: {
+          pageIndex: 0,
+          photograph: format === 'jpeg' || format === 'png',
+          points: [],
+        },
+      });
+    });
+
   const imports = {
     ...store,
     importFiles,
@@ -179,20 +196,26 @@ export function createImports(stores: Base & Account & Maps & Exchange) {
       if (another) throw new UserError('Pick one file as the new edition.');
       if (file) await replaceWith(id, file);
     },
-    /** Takes a file with no location data into the library, and gives the map to be placed. */
-    adopt: (fileName: string, path: string) =>
-      inTurn(async () => {
-        const format = await formatOf(path);
-        return shelve(fileName, path, {
-          state: 'unplaced',
-          fileType: format === 'pdf' ? 'pdf' : 'picture',
-          draftPlacement: {
-            pageIndex: 0,
-            photograph: format === 'jpeg' || format === 'png',
-            points: [],
-          },
-        });
-      }),
+    adopt,
+    /** The same for a picture from the photo library, which iOS's file picker does not reach. */
+    async adoptPhoto(): Promise<string | null> {
+      const picked = await platform.gallery.pick(1);
+      if (picked === 'denied')
+        throw new UserError('Backsight may not see your photos. Allow it in the phone’s settings.');
+      if (!picked[0]) return null;
+      const { uri } = await platform.pictures.redraw(picked[0].uri, {
+        format: 'jpg',
+        sizeFor: (size) => size,
+      });
+      const path = scratchPath();
+      try {
+        await inTurn(() => copyIn({ uri, name: PHOTO_NAME, sizeBytes: null }, path));
+        return await adopt(PHOTO_NAME, path);
+      } finally {
+        [picked[0].uri, uri].forEach(platform.pictures.release);
+        await files.remove(path);
+      }
+    },
     async clearProblems(): Promise<void> {
       const { problems } = store.getState();
       store.setState({ problems: [] });
