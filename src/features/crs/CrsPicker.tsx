@@ -54,7 +54,6 @@ export function CrsPicker({ extent, onChoose }: Props) {
       <FlashList
         key={query}
         data={offers}
-        scrollEventThrottle={1}
         keyExtractor={({ system }) => system.code}
         keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (

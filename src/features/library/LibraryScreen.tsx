@@ -94,7 +94,6 @@ export function LibraryScreen() {
       {shown.length ? (
         <FlashList
           data={shown}
-          scrollEventThrottle={1}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

@@ -38,7 +38,6 @@ export function OtherMapSheet({ match, onChosen, onClose }: Props) {
       {others.length ? (
         <FlashList
           data={arrangeMaps(others, { query: '', source: 'all', order: 'recent', here: null })}
-          scrollEventThrottle={1}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <ListRow

@@ -44,7 +44,6 @@ export function PlacemarkSheet({ onChoose, onClose }: Props) {
       <SearchField label="Search placemarks" value={query} onChangeText={setQuery} />
       <FlashList
         data={found}
-        scrollEventThrottle={1}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
