@@ -1,0 +1,23 @@
+import { distanceM } from '@core/geo/sphere';
+import type { Bbox, LonLat } from '@core/geo/types';
+import { visibleBbox, zoomForScale } from '@core/scene/camera';
+
+/** Far enough out for the world's coasts and borders to show. */
+const WIDEST_REACH_M = 500_000;
+const LEAST_REACH_M = 300;
+
+/** What to bring into view so that a point is in the very middle, with some ground round it. */
+export const frameAround = (at: LonLat, reachM: number | undefined): LonLat | Bbox =>
+  reachM
+    ? visibleBbox({
+        centre: at,
+        zoom: zoomForScale(at, reachM),
+        bearingDeg: 0,
+        width: 2,
+        height: 0,
+      })
+    : at;
+
+/** On bare ground, a result is shown with something known beside it, or else with the coasts. */
+export const reachOnBareGround = (at: LonLat, known: LonLat | undefined): number =>
+  Math.min(WIDEST_REACH_M, LEAST_REACH_M + (known ? distanceM(at, known) : Infinity));
