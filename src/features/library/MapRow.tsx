@@ -19,8 +19,12 @@ import { space } from '@ui/tokens';
 import { FILE_TYPE_NAMES, SOURCE_NAMES } from './labels';
 import { Whereabouts } from './Whereabouts';
 
-function describe(map: MapDoc, progress: Progress | undefined, online: boolean): (string | null)[] {
-  if (map.source === 'online') return [online ? 'Ready' : 'Needs a connection'];
+function describe(
+  map: MapDoc,
+  progress: Progress | undefined,
+  obstacle: string | null,
+): (string | null)[] {
+  if (map.source === 'online') return [obstacle ?? 'Ready'];
   if (map.state === 'queued') return ['Waiting'];
   if (progress)
     return [
@@ -34,7 +38,7 @@ function describe(map: MapDoc, progress: Progress | undefined, online: boolean):
 }
 
 export function MapRow({ map, onMenu }: { map: MapDoc; onMenu: (id: string) => void }) {
-  const { library, imports, downloads, connection, notices, platform } = useApp();
+  const { library, imports, downloads, onlineSources, connection, notices, platform } = useApp();
   const goToMap = useGoToMap();
   const openPlacing = useOpenPlacing();
   const progress = useStore(library, (state) => state.progress[map.id]);
@@ -69,7 +73,7 @@ export function MapRow({ map, onMenu }: { map: MapDoc; onMenu: (id: string) => v
       title={name}
       detail={[
         map.placement ? 'Placed by you' : SOURCE_NAMES[source],
-        ...describe(map, progress, online),
+        ...describe(map, progress, onlineSources.obstacle(map.onlineSource, online)),
       ]
         .filter(Boolean)
         .join(' · ')}

@@ -1,3 +1,6 @@
 import type { MapTool } from '@features/map/mapTool';
 
-export const onlineTool: MapTool = { id: 'online' };
+import { OnlineBanner } from './OnlineBanner';
+import { OnlineTiles } from './OnlineTiles';
+
+export const onlineTool: MapTool = { id: 'online', OnMap: OnlineTiles, Banner: OnlineBanner };

@@ -1,0 +1,1 @@
+export { BoughtMapsScreen as default } from '@features/catalogue/BoughtMapsScreen';

@@ -1,0 +1,1 @@
+export { OnlineSourcesScreen as default } from '@features/online/OnlineSourcesScreen';
