@@ -14,9 +14,9 @@ const [RED, WHITE] = [
   [255, 255, 255],
 ];
 const [NORTH_WEST, NORTH_EAST, SOUTH_EAST] = [
-  [10.005, 50.0075],
-  [10.015, 50.0075],
-  [10.015, 50.0025],
+  [10.0096, 50.0052],
+  [10.0104, 50.0052],
+  [10.0104, 50.0048],
 ];
 const RED_NORTH_EAST = '1 0 0 rg 100 50 100 50 re f';
 
@@ -121,4 +121,23 @@ test('a clear PNG lies on white, and a spoilt or huge one is refused', async ({
   );
   png.writeUInt32BE(9e6, 16);
   expect((await rig.tileMap(png, { placement })).message).toMatch(/110 megapixels/);
+});
+
+test('a photograph taken at an angle is straightened', async ({ rigs: { string: rig } }) => {
+  /** From the photograph to fractions of the sheet, whose top edge leans away. */
+  const onSheet = (u, v) => [0.5 + (u - 0.5) / (0.5 + v / 2), v / (0.5 + v / 2)];
+  const points = [
+    [0.25, 0],
+    [0.75, 0],
+    [1, 1],
+    [0, 1],
+  ].map(([u, v]) => {
+    const [across, down] = onSheet(u, v);
+    return { spot: [u, v], at: [10 + 0.02 * across, 50.01 - 0.01 * down], origin: '' };
+  });
+  const photo = image(400, 300, (u, v) => u > 0.5 && onSheet(u, v)[1] < 0.5, [...WHITE, 255]);
+  await rig.tileMap(PNG.sync.write(photo), {
+    placement: { pageIndex: 0, photograph: true, points },
+  });
+  await expectRedNorthEast(rig);
 });

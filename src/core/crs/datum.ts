@@ -49,7 +49,9 @@ export function identifyDatum(clues: DatumClues): Datum | null {
   const known = [datumByCode(code ?? NaN), ...names.map(datumByName)].find(
     (datum) => datum && (!ellipsoid || sameEllipsoid(datum, ellipsoid)),
   );
-  if (known) return { ...known, meridianDeg: meridianDeg ?? known.meridianDeg };
+  // Writers garble the longitude of a datum's own meridian, so the table's holds.
+  if (known?.meridianDeg && meridianDeg !== 0) return known;
+  if (known) return { ...known, meridianDeg: meridianDeg ?? 0 };
   if (!ellipsoid) return null;
   const shifted =
     [3, 7].includes(toWgs84.length) && toWgs84.every(Number.isFinite) && toWgs84.some(Boolean);

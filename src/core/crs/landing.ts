@@ -29,7 +29,7 @@ const MOST_OFFERED = 60;
 const WGS84_DATUM = 6326;
 
 /** Null where the numbers cannot be coordinates in that system. */
-export function landingIn(system: System, [left, low, right, high]: Extent): Landing | null {
+function landingIn(system: System, [left, low, right, high]: Extent): Landing | null {
   const middle: XY = [(left + right) / 2, (low + high) / 2];
   const crs = crsFromSystem(system, middle);
   const beyondDegrees = Math.abs(middle[0]) > 360 || Math.abs(middle[1]) > 90;

@@ -5,7 +5,7 @@ import { createProjection, geographicOn, isGeographic } from '@core/crs/projecti
 import { crsFromCode } from '@core/crs/resolve';
 import { nearestTurn } from '@core/geo/angles';
 import { centroid, fitAffine, type Pair } from '@core/georef/fit';
-import { stretchAt, type Transform } from '@core/georef/transform';
+import { applyTransform, stretchAt, type Transform } from '@core/georef/transform';
 import { extentOf } from '@engine/raster/outline';
 
 import { readLgiDicts } from './lgiDict';
@@ -30,8 +30,8 @@ export interface PdfFrame {
 const MAIN_NAME = 'Map Layers';
 
 /** A page is flat in its projection, not in degrees, so corners are projected before the fit. */
-function projected(pairs: Pair[], crs: Crs): Pair[] {
-  const [own, grid] = [createProjection(geographicOn(crs)), createProjection(crs)];
+function projected(pairs: Pair[], crs: Crs, angles?: Crs | null): Pair[] {
+  const [own, grid] = [createProjection(angles ?? geographicOn(crs)), createProjection(crs)];
   return pairs.map(({ from, to }) => {
     const [x, y] = grid.fromLonLat(own.toLonLat(to));
     return { from, to: [isGeographic(crs) ? nearestTurn(x, to[0]) : x, y] };
@@ -39,7 +39,7 @@ function projected(pairs: Pair[], crs: Crs): Pair[] {
 }
 
 function toFrame(registration: Registration, page: Page, chosenCrs = '') {
-  const { name, inDegrees } = registration;
+  const { name, inDegrees, angles } = registration;
   const pairs = registration.pairs.map(({ from, to }) => ({ from: page.toFraction(from), to }));
   const ring = registration.neatline.map(page.toFraction);
   const shown = bboxClip({ type: 'Polygon', coordinates: [ring] }, WHOLE_PAGE);
@@ -50,9 +50,13 @@ function toFrame(registration: Registration, page: Page, chosenCrs = '') {
 
   const ground = pairs.map(({ to }) => to);
   const where = inDegrees ? { lonLat: centroid(ground) } : centroid(ground);
-  const crs = registration.crs ?? crsFromCode(chosenCrs, where);
-  const toCrs = crs && inDegrees ? fitAffine(projected(pairs, crs)) : asWritten;
-  const placed = crs && toCrs && { crs, toCrs };
+  const placeIn = (crs: Crs | null) => {
+    const toCrs = crs && inDegrees ? fitAffine(projected(pairs, crs, angles)) : asWritten;
+    if (!crs || !toCrs) return null;
+    const [, lat] = createProjection(crs).toLonLat(applyTransform(toCrs, centroid(neatline)));
+    return Math.abs(lat) <= 90 ? { crs, toCrs } : null;
+  };
+  const placed = placeIn(registration.crs) ?? placeIn(crsFromCode(chosenCrs, where));
   const rank = name === MAIN_NAME ? 2 : (right - left) * (bottom - top);
   return { name, page, neatline, placed, extent: extentOf(ground), rank };
 }

@@ -1,12 +1,14 @@
 import type { Crs, XY } from '@core/crs/crs';
 import { ellipsoidByCode, identifyDatum } from '@core/crs/datum';
-import type { Datum } from '@core/crs/definition';
+import type { Datum, Unit } from '@core/crs/definition';
 import { ellipsoidFrom } from '@core/crs/ellipsoid';
 import { GEOGRAPHIC, projectionTerms, utmTerms } from '@core/crs/methods';
+import { createProjection } from '@core/crs/projection';
 import { crsFromParts } from '@core/crs/resolve';
-import { conversionTerms, statePlaneTerms } from '@core/crs/table';
+import { conversionTerms, findSystem, statePlaneTerms } from '@core/crs/table';
 import { DEGREE, FOOT, METRE, US_FOOT } from '@core/crs/units';
 import { crsFromWkt } from '@core/crs/wkt';
+import { bboxContains } from '@core/geo/bbox';
 
 import type { Entries } from './entries';
 
@@ -66,7 +68,12 @@ function readDatum(projection: Entries): Datum | null {
   });
 }
 
-function readTerms(projection: Entries, type: string, datum: Datum | null): string | null {
+function readTerms(
+  projection: Entries,
+  type: string,
+  datum: Datum | null,
+  { size }: Unit,
+): string | null {
   const { number, text } = projection;
   const hemisphere = text('Hemisphere').charAt(0).toUpperCase();
   const zone = number('Zone') ?? 0;
@@ -74,8 +81,6 @@ function readTerms(projection: Entries, type: string, datum: Datum | null): stri
   if (type === 'SPCS') return statePlaneTerms(zone, datum?.name ?? '');
   const method = METHODS[type];
   if (!method) return conversionTerms(GRIDS[type] ?? GRIDS[type + hemisphere]);
-  // The unit is that of the false origin alone: the frame's matrix gives metres.
-  const { size } = { FT: FOOT, USSF: US_FOOT }[text('Units').toUpperCase()] ?? METRE;
   return projectionTerms(method, {
     latitude: number('OriginLatitude') ?? number('LatitudeTrueScale'),
     longitude: number('CentralMeridian') ?? number('LongitudeDownFromPole'),
@@ -87,13 +92,34 @@ function readTerms(projection: Entries, type: string, datum: Datum | null): stri
   });
 }
 
+function inOwnArea(crs: Crs, point: XY): boolean {
+  const area = findSystem(crs.code ?? '')?.area;
+  return !!area && bboxContains(area, createProjection(crs).toLonLat(point));
+}
+
 /** The system of an LGIDict's /Projection. */
 export function lgiCrs(projection: Entries, where: XY): Crs | null {
   const fromWkt = crsFromWkt(projection.text('WKT'), where);
   if (fromWkt) return fromWkt;
   const type = projection.text('ProjectionType').toUpperCase();
   const datum = readDatum(projection);
-  return type === 'GEOGRAPHIC' || type === 'GEODETIC'
-    ? crsFromParts({ datum, projection: GEOGRAPHIC, unit: DEGREE }, where)
-    : crsFromParts({ datum, projection: readTerms(projection, type, datum), unit: METRE }, where);
+  if (type === 'GEOGRAPHIC' || type === 'GEODETIC') {
+    return crsFromParts({ datum, projection: GEOGRAPHIC, unit: DEGREE }, where);
+  }
+  const reading = (originUnit: Unit, unit: Unit) =>
+    crsFromParts(
+      { datum, projection: readTerms(projection, type, datum, originUnit), unit },
+      where,
+    );
+  // The stated unit is the false origin's alone, and the frame gives metres. For a grid in feet GDAL
+  // writes the reverse, which shows only in that the sheet then lies in its own zone.
+  const usual = reading(
+    { FT: FOOT, USSF: US_FOOT }[projection.text('Units').toUpperCase()] ?? METRE,
+    METRE,
+  );
+  return (
+    [usual, reading(METRE, US_FOOT), reading(METRE, FOOT)].find(
+      (crs) => crs && inOwnArea(crs, where),
+    ) ?? usual
+  );
 }

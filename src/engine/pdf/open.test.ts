@@ -83,6 +83,14 @@ describe('ISO 32000', () => {
     expect(raster.framing.frames[0].bbox).toEqual(near(bbox));
   });
 
+  test('corners in grads from Paris', async () => {
+    const system =
+      '/WKT (GEOGCS["GCS_NTF_Paris",PRIMEM["Paris",2.337229],UNIT["Grad",0.0157079632679]])';
+    const corners = '52 0 52.01 0 52.01 0.02 52 0.02';
+    const raster = await open(onePage(`/VP [${viewport({ corners, system })}]`));
+    expect(groundAt(raster, 0, 1)).toEqual(near([2.3365, 46.8], 3));
+  });
+
   test('Bounds shape the neatline', async () => {
     const raster = await open(onePage(`/VP [${viewport({ more: '/Bounds [0 0 1 0 0 1]' })}]`));
     expect(raster.neatline).toHaveLength(3);
@@ -138,6 +146,16 @@ describe('LGIDict', () => {
     const raster = await open(lgi(projection));
     expect(raster.crs.code).toBe(code);
     expect(gridAt(raster, 1, 0)).toEqual(near([500_400, 4_300_200], 3));
+  });
+
+  test.each([
+    ['TerraGo', 700_000, '1 0 0 1 213360 304800'],
+    ['GDAL', 213_360, '1 0 0 1 700000 1000000'],
+  ])('a state plane in feet as %s writes it', async (_, easting, matrix) => {
+    const projection = `/ProjectionType (TC) /CentralMeridian (-111.916666666667) /OriginLatitude 31
+      /ScaleFactor (0.9999) /FalseEasting ${easting} /Units (FT) /Datum (NAR)`;
+    const raster = await open(lgi(projection, `/CTM [${matrix}]`));
+    expect(groundAt(raster, 0, 1)).toEqual(near([-111.917, 33.749], 2));
   });
 
   test('registration points and a datum that the file defines', async () => {

@@ -11,4 +11,6 @@ export interface Registration {
   pairs: Pair[];
   /** The ground is given in degrees on the system's datum, not in its own coordinates. */
   inDegrees: boolean;
+  /** Where the file spells those out: they may be grads, or count from Paris. */
+  angles?: Crs | null;
 }

@@ -45,10 +45,13 @@ function readViewport(viewport: Entries): Registration[] {
   const ground = inDegrees ? acrossAntimeridian(local, written) : written;
   const where = inDegrees ? { lonLat: centroid(ground) } : centroid(ground);
   const system = measure.dict('GCS');
-  const crs =
-    crsFromWkt(system?.text('WKT') ?? '', where) ?? crsFromCode(system?.number('EPSG') ?? 0, where);
+  const wkt = system?.text('WKT') ?? '';
+  const angles = crsFromWkt(/GEOGCS\[.*/s.exec(wkt)?.[0] ?? '', where);
+  const crs = crsFromWkt(wkt, where) ?? crsFromCode(system?.number('EPSG') ?? 0, where);
   const pairs = ground.map((to, at) => ({ from: local[at]!, to }));
-  return [{ name: viewport.text('Name'), neatline: bounds.map(onPage), crs, pairs, inDegrees }];
+  return [
+    { name: viewport.text('Name'), neatline: bounds.map(onPage), crs, pairs, inDegrees, angles },
+  ];
 }
 
 export const readViewports = (page: Entries): Registration[] =>

@@ -3,9 +3,9 @@ import type { TileMapInput } from '@core/engine/mapJobs';
 import { UserError } from '@core/errors';
 import type { MapFormat } from '@core/files/sniff';
 import { fitPlacement } from '@core/georef/placement';
-import { applyTransform, invertTransform } from '@core/georef/transform';
 import { Refused, type InputFile } from '@engine/job';
 import type { Raster } from '@engine/raster/source';
+import { mappingOf } from '@engine/tiff/tiePoints';
 
 import { openPhoto } from './photo';
 
@@ -39,7 +39,6 @@ export async function openPlaced(
     picture,
     preview,
     crs: fit.crs,
-    toCrs: (pixel) => applyTransform(fit.transform, pixel),
-    toPixel: invertTransform(fit.transform),
+    ...mappingOf(fit.transform),
   };
 }

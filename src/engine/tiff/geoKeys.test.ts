@@ -47,6 +47,16 @@ test.each([
     { ...custom, GeographicType: 4326, ProjCoordTrans: 15, ProjNatOriginLat: -71 },
     'EPSG:3031',
   ],
+  [
+    'a garbled meridian',
+    {
+      GTModelType: 2,
+      GeogGeodeticDatum: 6807,
+      GeogAngularUnits: 9105,
+      GeogPrimeMeridianLong: 0.0367,
+    },
+    'EPSG:4807',
+  ],
   ['a cited name', { ...custom, GTCitation: 'Amersfoort / RD New' }, 'EPSG:28992'],
   ['a cited zone', { ...custom, PCSCitation: 'UTM Zone 17 N with NAD27' }, 'EPSG:26717'],
   ['an Esri zone', { ...custom, GTCitation: 'PCS Name = WGS_1984_UTM_Zone_33S' }, 'EPSG:32733'],

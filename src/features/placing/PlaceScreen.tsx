@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -9,6 +10,7 @@ import { ConfirmSheet } from '@ui/ConfirmSheet';
 import { EmptyState } from '@ui/EmptyState';
 import { goBack } from '@ui/goBack';
 import { Screen } from '@ui/Screen';
+import { useHardwareBack } from '@ui/useHardwareBack';
 
 import { PointsEditor } from './PointsEditor';
 
@@ -24,6 +26,9 @@ export function PlaceScreen() {
     goBack();
     if (map) void notices.attempt(placing.leave);
   }
+
+  const close = map?.placement && map.draftPlacement ? () => setAsking('discard') : leave;
+  useHardwareBack(close, useIsFocused());
 
   function content() {
     if (!map || !draft)
@@ -53,7 +58,7 @@ export function PlaceScreen() {
       scroll={false}
       title={map?.placement ? 'Correct its points' : 'Place it yourself'}
       actions={pageButton}
-      onBack={map?.placement && map.draftPlacement ? () => setAsking('discard') : leave}
+      onBack={close}
     >
       {content()}
       {asking === 'page' && (

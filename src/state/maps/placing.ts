@@ -102,11 +102,10 @@ export function createPlacing(
     /** Drops corrections to a placed map, and a picture with no points. Other work waits in the library. */
     async leave(): Promise<void> {
       drawing.abort();
-      await library.stopWork(current().map.id);
       const { map, draft } = await inTurn(current);
+      await Promise.all([library.stopWork(map.id), files.remove(PICTURES)]);
       if (map.placement) await library.update(map.id, { draftPlacement: null });
       else if (!draft.points.length) await library.remove(map.id);
-      await files.remove(PICTURES);
     },
   };
 }

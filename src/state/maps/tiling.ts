@@ -138,11 +138,11 @@ export function createTiling(
     async showFrame(id: string, frameKey: string): Promise<void> {
       const { tiled } = library.get(id);
       const made = tiled.find(({ sheet }) => sheet.frameKey === frameKey);
-      await revise(id, (work) =>
-        made
-          ? library.update(id, { tiled: [made, ...tiled.filter((each) => each !== made)] })
-          : addFrame(id, frameKey, work),
-      );
+      // A map that is busy may be about to lose these tiles, and `revise` refuses it.
+      if (made && !library.getState().progress[id]) {
+        return library.update(id, { tiled: [made, ...tiled.filter((each) => each !== made)] });
+      }
+      await revise(id, (work) => addFrame(id, frameKey, work));
     },
 
     /** Puts a picture where the user's points say, for the first time or again. */
