@@ -42,11 +42,11 @@ function outlineOf(geometry: Geometry): Outline {
   return outline;
 }
 
-/** Metres inside the fence's edge, negative outside. Far outside it is only rough. */
-function depthM({ geometry, radiusM }: FenceShape, at: LonLat): number {
+/** Metres inside the fence's edge, negative outside. Beyond `exactM` outside it is only rough. */
+export function depthM({ geometry, radiusM }: FenceShape, at: LonLat, exactM: number): number {
   const { bbox, holds } = outlineOf(geometry);
   const atLeastM = distanceToBboxM(bbox, at);
-  if (atLeastM > 2 * (radiusM + HYSTERESIS_M)) return radiusM - atLeastM;
+  if (atLeastM > 2 * (radiusM + exactM)) return radiusM - atLeastM;
   return radiusM + (holds(at) ? 1 : -1) * edgeDistanceM(geometry, at);
 }
 
@@ -60,7 +60,7 @@ function sideOf(fence: Geofence, at: LonLat): 'inside' | 'outside' {
   if (trigger !== 'exit' && lastState === 'inside') edgeM = -HYSTERESIS_M;
   if (trigger === 'exit' && lastState === 'outside')
     edgeM = Math.min(HYSTERESIS_M, (radiusM + outlineOf(geometry).depthM) / 2);
-  return depthM(fence, at) >= edgeM ? 'inside' : 'outside';
+  return depthM(fence, at, HYSTERESIS_M) >= edgeM ? 'inside' : 'outside';
 }
 
 export type Crossing = 'enter' | 'exit';

@@ -4,9 +4,11 @@ import type { Feature, Geometry } from 'geojson';
 import { anchorOf, geometryTypeOf, lonLatOf, pathsOf } from '@core/features/geometry';
 import { circleRing } from '@core/geo/circle';
 import { unbrokenPath } from '@core/geo/path';
+import { travel } from '@core/geo/sphere';
 import type { FenceShape } from '@core/model/geofence';
 
 import { MAX_ZOOM, metresPerPoint } from './camera';
+import { LABEL_FONT, labelText } from './labels';
 import type { Overlay, OverlayLayer } from './overlay';
 
 /** A watched fence is tinted, with a bold edge; any other is only a thin grey outline. */
@@ -21,7 +23,7 @@ export function fenceLayers(
     off,
   ];
   const colour = ifWatched(ink.on, ink.off);
-  const area: ExpressionSpecification = ['!', ['has', 'widthPt']];
+  const area: ExpressionSpecification = ['!', ['any', ['has', 'widthPt'], ['has', 'label']]];
   const slot = 'areas';
   return [
     {
@@ -65,10 +67,27 @@ export function fenceLayers(
       filter: area,
       paint: { 'line-color': colour, 'line-width': ifWatched(3, 1.5), 'line-dasharray': [3, 1.5] },
     },
+    {
+      id: `${id}-name`,
+      slot,
+      type: 'symbol',
+      filter: ['has', 'label'],
+      minzoom: 13,
+      layout: {
+        'text-field': ['get', 'label'],
+        'text-font': [LABEL_FONT],
+        'text-size': 13,
+        'text-anchor': 'top',
+        'text-offset': [0, 0.4],
+      },
+      paint: { 'text-color': ink.on, 'text-halo-color': ink.halo, 'text-halo-width': 2 },
+    },
   ];
 }
 
-function featuresOf({ geometry, radiusM, watched }: FenceShape & { watched: boolean }): Feature[] {
+type DrawnFence = FenceShape & { watched: boolean; name?: string };
+
+function featuresOf({ geometry, radiusM, watched }: DrawnFence): Feature[] {
   const feature = (drawn: Geometry, more = {}): Feature => ({
     type: 'Feature',
     properties: { watched, ...more },
@@ -91,7 +110,23 @@ function featuresOf({ geometry, radiusM, watched }: FenceShape & { watched: bool
   return features;
 }
 
-export const fenceSource = (fences: (FenceShape & { watched: boolean })[]): Overlay['source'] => ({
+/** A circle's name hangs below it, clear of the placemark that is often at its centre. */
+function nameOf({ name, geometry, radiusM }: DrawnFence): Feature[] {
+  if (!name) return [];
+  const coordinates = travel(anchorOf(geometry), 180, radiusM);
+  return [
+    {
+      type: 'Feature',
+      properties: { label: labelText(name) },
+      geometry: { type: 'Point', coordinates },
+    },
+  ];
+}
+
+export const fenceSource = (fences: DrawnFence[]): Overlay['source'] => ({
   type: 'geojson',
-  data: { type: 'FeatureCollection', features: fences.flatMap(featuresOf) },
+  data: {
+    type: 'FeatureCollection',
+    features: [...fences.flatMap(featuresOf), ...fences.flatMap(nameOf)],
+  },
 });

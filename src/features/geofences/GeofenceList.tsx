@@ -81,6 +81,7 @@ export function GeofenceList() {
       <FlashList
         data={newestFirst}
         keyExtractor={({ id }) => id}
+        scrollEventThrottle={1}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <FenceRow fence={item} onMenu={setMenuId} />}
       />

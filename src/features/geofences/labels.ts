@@ -6,9 +6,9 @@ import { formatArea } from '@core/units/area';
 import { formatDistance } from '@core/units/distance';
 
 export const TRIGGER_NAMES: Record<Geofence['trigger'], string> = {
-  enter: 'On entering',
-  exit: 'On leaving',
-  both: 'On entering and leaving',
+  enter: 'Entering',
+  exit: 'Leaving',
+  both: 'In and out',
 };
 
 export function shapeName({ geometry, radiusM }: FenceShape, units: Units): string {

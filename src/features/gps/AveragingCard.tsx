@@ -40,14 +40,12 @@ function Running({ run: { target, average, paused }, from }: { run: AveragingRun
   const status = useStore(position, fixStatus);
   const count = average?.reading.averagedFixes ?? 0;
   const leftOut = (average?.scatter.length ?? 0) - count;
-  const spread =
-    average && count > 1 ? `spread ${formatAccuracy(average.reading.accuracyM)}` : false;
   return (
     <>
       <Row>
         <Place
           at={(average?.reading ?? from).at}
-          detail={[`Averaging ${count} of ${target} fixes`, spread]}
+          detail={[`Averaging ${count} of ${target} fixes`]}
         />
         <Button
           kind="outline"
@@ -59,7 +57,12 @@ function Running({ run: { target, average, paused }, from }: { run: AveragingRun
       <Row gap="md">
         <Scatter average={average} />
         <View style={{ flex: 1 }}>
-          <Text kind="smallStrong">{status}</Text>
+          <Text kind="strong">
+            {average && count > 1
+              ? `Spread ${formatAccuracy(average.reading.accuracyM)}`
+              : 'Collecting…'}
+          </Text>
+          <Text kind="small">{status}</Text>
           <Text kind="small" tone="muted">
             Hold still over the point.
             {leftOut > 0 && ` ${formatCount(leftOut, 'poor fix', 'poor fixes')} left out.`}

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { speedMpsOf } from '@core/measure/speeds';
@@ -34,7 +34,7 @@ function useWayLeft() {
 }
 
 export function FollowedLine() {
-  const { following, position } = useApp();
+  const { following, position, mapView } = useApp();
   const { route, progress } = useStore(following);
   const here = useStore(position, ({ fix }) => route && fix?.at);
   const lines = useMemo(() => route && [route.line], [route]);
@@ -42,6 +42,20 @@ export function FollowedLine() {
     const end = route?.line.at(-1);
     return end && guideSource(end, here && progress ? [here, progress.nearest] : null);
   }, [route, here, progress]);
+
+  // The whole line shows until the user is on it, and from then on the map goes with them.
+  const onScreen = useStore(mapView, ({ viewport }) => viewport !== null);
+  const joined = progress !== null && progress.offM < ASTRAY_M;
+  useEffect(() => {
+    if (
+      onScreen &&
+      joined &&
+      mapView.getState().tool === 'follow' &&
+      mapView.getState().follow === 'off'
+    )
+      mapView.locate();
+  }, [mapView, onScreen, joined, route]);
+
   if (!lines || !guide) return null;
   return (
     <>

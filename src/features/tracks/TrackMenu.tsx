@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { SYMBOL_COLOURS } from '@core/features/symbols';
 import { formatCount } from '@core/units/number';
+import { ExportSheet } from '@features/exchange/ExportSheet';
 import { useApp } from '@features/shell/appContext';
 import { ChoiceSheet } from '@ui/ChoiceSheet';
 import { ConfirmSheet } from '@ui/ConfirmSheet';
@@ -41,6 +42,8 @@ export function TrackMenu({ id, onPage = false, onDeleted, onClose }: Props) {
   const turnTo = (next: Step) => ({ stay: true, onPress: () => setStep(next) });
 
   switch (step) {
+    case 'export':
+      return <ExportSheet subject={{ kind: 'track', trackId: id }} onClose={onClose} />;
     case 'rename':
       return (
         <PromptSheet
@@ -88,6 +91,7 @@ export function TrackMenu({ id, onPage = false, onDeleted, onClose }: Props) {
               title: 'Follow',
               onPress: () => follow(track),
             },
+            !onPage && { icon: 'export-variant', title: 'Export', ...turnTo('export') },
             { icon: 'pencil-outline', title: 'Rename', ...turnTo('rename') },
             onPage && { icon: 'palette-outline', title: 'Colour', ...turnTo('colour') },
             {

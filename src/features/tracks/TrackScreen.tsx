@@ -5,6 +5,7 @@ import { useMemo, useState } from 'react';
 import type { Track } from '@core/model/track';
 import { formatHeight } from '@core/units/distance';
 import { formatSpeed } from '@core/units/speed';
+import { ExportSheet } from '@features/exchange/ExportSheet';
 import { useUnits } from '@features/settings/useUnits';
 import { Button } from '@ui/Button';
 import { Details } from '@ui/Details';
@@ -37,6 +38,7 @@ function TrackPage({ track }: { track: Track }) {
       title={name}
       actions={
         <>
+          <IconButton icon="export-variant" label="Export" onPress={() => setSheet('export')} />
           <IconButton icon="dots-vertical" label="Options" onPress={() => setSheet('menu')} />
         </>
       }
@@ -71,6 +73,9 @@ function TrackPage({ track }: { track: Track }) {
         ]}
       />
       {sheet === 'menu' && <TrackMenu onPage id={id} onDeleted={goBack} onClose={close} />}
+      {sheet === 'export' && (
+        <ExportSheet subject={{ kind: 'track', trackId: id }} onClose={close} />
+      )}
     </Screen>
   );
 }

@@ -150,7 +150,9 @@ export async function openRecorder(
       head = { ...head, track: { ...head.track, state: 'paused' } };
       store.setState({ interrupted: true });
     } else {
-      openSegment(from, { joined: Date.now() - from < 2 * HEARTBEAT_MS });
+      const joined = Date.now() - from < 2 * HEARTBEAT_MS;
+      openSegment(from, { joined });
+      if (!joined) head = { ...head, track: { ...head.track, updatedAt: Date.now() } };
     }
   }
   store.setState({ track: head?.track ?? null });
