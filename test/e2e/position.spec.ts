@@ -98,7 +98,6 @@ test('a boundary walk outlives a kill, is followed back, and becomes an area', a
 
   await page.goto('/tracks');
   await app.button('Options for North stand').click();
-  await app.look('track-menu');
   await app.button('Delete').click();
   await app.button('Delete track').click();
   await expect(app.text('No tracks yet.')).toBeVisible();
@@ -128,7 +127,6 @@ test('acceptance 7: on Plus a sixth geofence is refused, and walking into one no
   await newFence();
   await app.map.tap(travel(HERE, 90, 200));
   await app.field('Radius (m)').fill('100');
-  await app.look('fence-circle');
   await save('Quarry');
   await newFence();
   await app.radio('Polygon').click();
@@ -138,6 +136,7 @@ test('acceptance 7: on Plus a sixth geofence is refused, and walking into one no
     [290, 400],
   ])
     await app.map.tap(travel(HERE, toward, metres));
+  await app.look('fence-polygon');
   await save('Marsh');
   for (const toward of [110, 140, 170]) {
     await newFence();
@@ -163,6 +162,17 @@ test('acceptance 7: on Plus a sixth geofence is refused, and walking into one no
   await expect
     .poll(() => notifications(page))
     .toMatchObject({ ongoing: 'Watching 4 geofences', shown: [{ title: 'Entered Quarry' }] });
+
+  await app.button(/^Nest 170/).click();
+  await app.button('Change shape').click();
+  await app.field('Radius (m)').fill('120');
+  await app.button('Save').click();
+  await expect(app.button('Layers')).toBeVisible();
+  await app.map.panTo(travel(HERE, 170, 450), 15);
+  await app.map.tap(travel(HERE, 170, 570));
+  await app.button('Delete').click();
+  await app.button('Delete geofence').click();
+  await expect.poll(() => notifications(page)).toMatchObject({ ongoing: 'Watching 3 geofences' });
 });
 
 async function pairReceiver(app) {
@@ -190,7 +200,6 @@ test('acceptance 8: an average of 30 fixes is stored with its count and accuracy
   await expect(app.text(/Averaging \d+ of 30 fixes · spread/)).toBeVisible();
   await app.look('averaging');
   await expect(app.text(/Average of 30 fixes · ±0\.\d\d m/)).toBeVisible({ timeout: 60_000 });
-  await app.look('averaged');
   await app.button('Save').click();
 
   await expect(app.button('Average position')).toBeHidden();

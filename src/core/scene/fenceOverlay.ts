@@ -11,6 +11,9 @@ import { MAX_ZOOM, metresPerPoint } from './camera';
 import { LABEL_FONT, labelText } from './labels';
 import type { Overlay, OverlayLayer } from './overlay';
 
+/** Magenta, as charts mark restricted areas. It shows on paper and on the dark world outline. */
+export const FENCE_COLOUR = '#C2187A';
+
 /** A watched fence is tinted, with a bold edge; any other is only a thin grey outline. */
 export function fenceLayers(
   id: string,

@@ -11,6 +11,9 @@ export interface DrawnTrack {
   colour: string;
 }
 
+/** Purple, which few printed sheets use for lines of their own. */
+export const TRACK_COLOUR = '#7B3FB5';
+
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 /**

@@ -9,6 +9,8 @@ export interface Progress {
   /** The user's place on the line, and how far from it they stand. */
   nearest: LonLat;
   offM: number;
+  /** Too far off to count as being on it. */
+  astray: boolean;
   alongM: number;
   remainingM: number;
   /** The furthest that they have come. */
@@ -18,6 +20,7 @@ export interface Progress {
 export type Route = ReturnType<typeof createRoute>;
 
 const CANDIDATE_LEGS = 64;
+const ASTRAY_M = 30;
 
 /**
  * Where a line doubles back or closes, two legs are equally near. This is added to a leg's
@@ -56,12 +59,15 @@ export function createRoute(line: readonly LonLat[]) {
       });
     const { offset, alongM } = places.reduce((best, each) => (each.cost < best.cost ? each : best));
     const nearest = here.toLonLat(offset);
+    const offM = distanceM(at, nearest);
+    const astray = offM >= ASTRAY_M;
     return {
       nearest,
       alongM,
-      offM: distanceM(at, nearest),
+      offM,
+      astray,
       remainingM: lengthM - alongM,
-      reachedM: Math.max(reachedM, alongM),
+      reachedM: astray ? reachedM : Math.max(reachedM, alongM),
     };
   }
 

@@ -7,12 +7,12 @@ import { ProBadge } from '@features/plans/ProBadge';
 import { useProTool } from '@features/plans/useProTool';
 import { useApp } from '@features/shell/appContext';
 import { Button } from '@ui/Button';
+import { FormField } from '@ui/FormField';
 import { Row } from '@ui/Row';
 import { Section } from '@ui/Section';
 import { Segmented } from '@ui/Segmented';
 import { Sheet } from '@ui/Sheet';
 import { Text } from '@ui/Text';
-import { TextField } from '@ui/TextField';
 
 const TRIGGERS = [
   { value: 'enter', label: 'Entering' },
@@ -41,7 +41,6 @@ export function FenceTermsSheet({ title, initial, onSave, onClose }: Props) {
     resolver: zodResolver(fenceTermsSchema),
     defaultValues: initial,
   });
-  const name = useController({ control, name: 'name' }).field;
   const trigger = useController({ control, name: 'trigger' }).field;
   const scope = useController({ control, name: 'scope' }).field;
 
@@ -60,13 +59,7 @@ export function FenceTermsSheet({ title, initial, onSave, onClose }: Props) {
       onClose={onClose}
       footer={<Button large label="Save" busy={formState.isSubmitting} onPress={save} />}
     >
-      <TextField
-        selectTextOnFocus
-        label="Name"
-        value={name.value}
-        error={formState.errors.name?.message}
-        onChangeText={name.onChange}
-      />
+      <FormField selectTextOnFocus label="Name" control={control} name="name" />
       <Section spaced title="Alert on">
         <Segmented
           label="Alert on"

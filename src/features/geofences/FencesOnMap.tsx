@@ -6,7 +6,7 @@ import { depthM } from '@core/geofences/crossing';
 import { isWatched } from '@core/geofences/rules';
 import type { Geofence } from '@core/model/geofence';
 import { metresPerPoint } from '@core/scene/camera';
-import { fenceLayers, fenceSource } from '@core/scene/fenceOverlay';
+import { FENCE_COLOUR, fenceLayers, fenceSource } from '@core/scene/fenceOverlay';
 import { MapOverlay, useMapTap } from '@features/map/mapStage';
 import { VertexEditor } from '@features/measure/VertexEditor';
 import { useApp } from '@features/shell/appContext';
@@ -17,7 +17,7 @@ import { FenceMenu } from './FenceMenu';
 const TAP_REACH_PT = 14;
 
 const SAVED_LAYERS = fenceLayers('fences', {
-  on: mapInk.ink,
+  on: FENCE_COLOUR,
   off: mapInk.stale,
   halo: mapInk.halo,
 });

@@ -81,7 +81,6 @@ export function GeofenceList() {
       <FlashList
         data={newestFirst}
         keyExtractor={({ id }) => id}
-        scrollEventThrottle={1}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <FenceRow fence={item} onMenu={setMenuId} />}
       />

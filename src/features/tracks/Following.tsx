@@ -20,7 +20,6 @@ import { mapInk } from '@ui/tokens';
 import { RaisedLines } from './TracksOnMap';
 
 const GUIDE_LAYERS = guideLayers(mapInk);
-const ASTRAY_M = 30;
 const ARRIVED_M = 10;
 
 function useWayLeft() {
@@ -28,9 +27,13 @@ function useWayLeft() {
   const { name, route, progress } = useStore(following);
   const speedMps = useStore(settings, speedMpsOf);
   if (!route) return null;
-  const { remainingM, offM } = progress ?? { remainingM: route.lengthM, offM: null };
-  const arrived = offM !== null && offM < ASTRAY_M && remainingM < ARRIVED_M;
-  return { name, remainingM, offM, arrived, seconds: remainingM / speedMps };
+  const { remainingM, offM, astray } = progress ?? {
+    remainingM: route.lengthM,
+    offM: null,
+    astray: true,
+  };
+  const arrived = !astray && remainingM < ARRIVED_M;
+  return { name, remainingM, offM, astray, arrived, seconds: remainingM / speedMps };
 }
 
 export function FollowedLine() {
@@ -45,7 +48,7 @@ export function FollowedLine() {
 
   // The whole line shows until the user is on it, and from then on the map goes with them.
   const onScreen = useStore(mapView, ({ viewport }) => viewport !== null);
-  const joined = progress !== null && progress.offM < ASTRAY_M;
+  const joined = progress?.astray === false;
   useEffect(() => {
     if (
       onScreen &&
@@ -72,9 +75,9 @@ export function FollowBanner() {
   const units = useUnits();
   const way = useWayLeft();
   if (!way || inPanel) return null;
-  const { remainingM, seconds, offM, arrived } = way;
-  const astray = offM && offM >= ASTRAY_M ? ` · ${formatDistance(offM, units)} off the line` : '';
-  const left = `${formatDistance(remainingM, units)} left · ${formatDuration(seconds)}${astray}`;
+  const { remainingM, seconds, offM, astray, arrived } = way;
+  const off = offM && astray ? ` · ${formatDistance(offM, units)} off the line` : '';
+  const left = `${formatDistance(remainingM, units)} left · ${formatDuration(seconds)}${off}`;
   return (
     <Banner
       floating

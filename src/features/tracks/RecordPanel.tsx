@@ -83,6 +83,7 @@ export function RecordPanel() {
 
   async function start(): Promise<void> {
     if (!(await backgroundConsent.obtain())) return;
+    // With no leave to use the phone's location, only a receiver can give a track.
     if (position.getState().access !== 'granted') position.requireFix();
     await recorder.start();
   }

@@ -84,7 +84,6 @@ export function TrackList() {
       <FlashList
         data={newestFirst}
         keyExtractor={({ id }) => id}
-        scrollEventThrottle={1}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<RecordingRow onPress={record} />}
         renderItem={({ item }) => (

@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { SYMBOL_COLOURS } from '@core/features/symbols';
 import type { Track } from '@core/model/track';
+import { TRACK_COLOUR } from '@core/scene/trackOverlay';
 import { useApp } from '@features/shell/appContext';
 import type { TrackShape } from '@state/tracking/trackShapes';
 
-/** Purple, which few printed sheets use for lines of their own. */
-export const colourOf = (track: Track): string => track.colour ?? SYMBOL_COLOURS[2].value;
+export const colourOf = (track: Track): string => track.colour ?? TRACK_COLOUR;
 
 /** The finished tracks, which are read when a screen first asks for them. */
 export function useTracks() {
