@@ -196,8 +196,11 @@ test('acceptance 8: an average of 30 fixes is stored with its count and accuracy
     '±0.25 m · RTK float · Test receiver',
   );
   await app.button('Placemark').click();
+  await app.turn('receiver', { quality: 6 });
   await app.button('Average position').click();
-  await expect(app.text(/Averaging \d+ of 30 fixes · spread/)).toBeVisible();
+  await expect(app.text('Paused: estimated positions are not averaged.')).toBeVisible();
+  await expect(app.text('Averaging 0 of 30 fixes')).toBeVisible();
+  await app.turn('receiver', { quality: 5 });
   await app.look('averaging');
   await expect(app.text(/Average of 30 fixes · ±0\.\d\d m/)).toBeVisible({ timeout: 60_000 });
   await app.button('Save').click();

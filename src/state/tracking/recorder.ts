@@ -46,8 +46,6 @@ const LATENCY_MS = 2000;
 export const elapsedS = ({ state, durationS, updatedAt }: Track, now: number): number =>
   durationS + (state === 'recording' ? Math.max(0, now - updatedAt) / 1000 : 0);
 
-export type Recorder = Awaited<ReturnType<typeof openRecorder>>;
-
 /** The one track that is being recorded. It needs no screen. */
 export async function openRecorder(
   { position, ownerId, platform: { device } }: Base & Account & Position,
