@@ -68,4 +68,17 @@ test('acceptance 5: a 100 m square is 1.00 ha, 400 m round and 4.8 min on foot',
   await app.look('measure-save');
   await app.button('Save').click();
   await expect(app.text('Saved “Plot A” in Areas.')).toBeVisible();
+
+  await app.map.tap(at(0, -20));
+  await app.button('Reshape').click();
+  await expectFigures(page, 'Points: 4');
+  await app.map.panTo(PRACTICE_CENTRE, 16.7708);
+  await drag({ app, page }, at(0, 30), at(0, 50));
+  await expectFigures(page, 'Points: 5', 'Area: 1.10 ha');
+  await app.look('reshape');
+  await app.button('Save').click();
+  await expect(app.text('Shape saved.')).toBeVisible();
+  await app.map.tap(at(0, 40));
+  await expect(app.button('Reshape')).toBeVisible();
+  await expect(app.text(/1.10 ha/)).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { Geodesic } from 'geographiclib-geodesic';
 
+import { crsFromCode } from '@core/crs/resolve';
 import { travel } from '@core/geo/sphere';
 import { PlanError } from '@core/plans';
 import { openApp } from '@state/app';
@@ -7,6 +8,7 @@ import { storageUse } from '@state/storageUse';
 
 import { PRACTICE_CENTRE as HOME } from '../../dev/practice/place';
 import { addCulverts } from '../fixtures/attributes/culverts';
+import maps from '../fixtures/stored/v1/maps.json';
 import sample from '../fixtures/stored/v1/settings.json';
 import { testPlatform } from '../support/platform';
 
@@ -77,6 +79,19 @@ test.each(['free', 'plus'])('the %s plan is refused MGRS, map grids and stakeout
   expect(() => app.coordinates.read('10TEQ9911')).toThrow(PlanError);
   expect(app.stakeout.getState().approach).toBeNull();
   await expect(app.stakeout.step('skipped')).rejects.toThrow(PlanError);
+});
+
+test('coordinates take up the datum of the map that is opened', async () => {
+  const { library, mapView, settings, coordinates } = await launch('free');
+  const [frame] = maps['map/a'].data.tiled;
+  const sheet = { ...frame.sheet, crs: crsFromCode(26710, { lonLat: HOME }) };
+  await library.add({ ...maps['map/a'].data, tiled: [{ ...frame, sheet }] });
+  expect(coordinates.format(HOME)).toBe('44.35000, -121.75000');
+  mapView.open('a');
+  expect(coordinates.format(HOME)).toBe('44.35000, -121.75000 WGS 84');
+  expect(coordinates.read('44.35, -121.75')).toHaveLength(2);
+  await settings.save({ mapDatum: true });
+  expect(coordinates.format(HOME)).toMatch(/^44.350\d\d, -121.748\d\d NAD27$/);
 });
 
 describe('measuring', () => {

@@ -11,7 +11,8 @@ export const tidyCoordinate = (typed: string): string =>
   typed
     .replace(/(\d)\s*d\s*([\d.,]+)\s*m\s*([\d.,]+)s/gi, '$1°$2\'$3"')
     .replace(/(\d)\s*d\s*([\d.,]+)\s*m/gi, "$1°$2'")
-    .replace(/[º˚⁰*^]|deg(ree)?s?\.?/gi, '°')
+    // DEG before a long number is an MGRS band and square.
+    .replace(/[º˚⁰*^]|deg(?! ?\d{3})(ree)?s?\.?/gi, '°')
     .replace(/[′’‘´`]|min(ute)?s?\b\.?/gi, "'")
     .replace(/[″”“]|''|sec(ond)?s?\b\.?/gi, '"')
     .replace(/(north|south|east|west)(ing)?/gi, (word) => word.charAt(0))

@@ -50,11 +50,12 @@ function angles([lon, lat]: XY, { format, fineDigits }: Notation): string {
 /** The figures, and the system whose datum they are on. */
 function figures(at: LonLat, notation: Notation): [string, Crs] {
   const { format, crs, mapDatum, fineDigits } = notation;
-  const lengths = (xy: XY) => xy.map((length) => fixed(length, fineDigits ? 2 : 0));
+  const lengths = (xy: XY, more = 0) => xy.map((each) => fixed(each, more + (fineDigits ? 2 : 0)));
   if (format === 'mgrs') return [formatMgrs(at), WGS84];
   if (format === 'grid' && hasGrid(crs)) {
     const xy = projectionOf(crs).fromLonLat(at);
-    const [x, y] = lengths(xy);
+    // A rare unit may be as long as a chain.
+    const [x, y] = lengths(xy, GRID_UNITS[crs.unit] ? 0 : 2);
     // A few grids count west and south.
     const pair = crs.definition.includes('+axis=') ? `${x} ${y}` : `E ${x} N ${y}`;
     if (!Number.isNaN(xy[0])) return [`${pair} ${GRID_UNITS[crs.unit] ?? crs.unit}`, crs];

@@ -29,6 +29,8 @@ test.each([
   '41,0625,-78,2375',
   '41.0625\t-78.2375\n',
   '41.0625° N, 78.2375° W',
+  '41.0625, -78.2375, 350 m',
+  '41.0625 78.2375W NAD83',
   'n41.0625w78.2375',
   '78.2375W 41.0625N',
   'Longitude: -78.2375, Latitude: 41.0625',
@@ -49,6 +51,7 @@ test.each([
   'Zone 17 North, Easting: 732,123.4, Northing: 4,549,372.6',
   '17N N 4549372.6 E 732123.4',
   '732123.4 E 4549372.6 N, zone 17T',
+  '17T732 123.4 4 549 372.6',
   '17TQF3212349372',
   '17t qf 32123 49372',
 ])('%j is read as one place', (text) => expect(missesM(text)).toEqual(ON_THE_SPOT));
@@ -73,6 +76,7 @@ test.each([
   ['17T 73212 4549372', 'six digits'],
   ['17T QF 32123 4937', 'as many digits'],
   ['17T AF 32123 49372', 'no square AF'],
+  ['41.0625, -78.2375 NAD27', 'open a map that is on it'],
   ['732123 4549372', 'put the zone first'],
 ])('%s is refused with its mistake', (text, message) => expect(() => read(text)).toThrow(message));
 
@@ -110,6 +114,14 @@ test('the map’s grid is in its own unit, and reads in either order', () => {
   expect(missesM('1,834,065 326,774', around)).toEqual(ON_THE_SPOT);
   expect(labels('326774, 1834065', around)).toEqual(['Map grid, northing first']);
   expect(missesM('732123.4 4549372.6', { ...around, plan: 'free' })).toEqual(ON_THE_SPOT);
+});
+
+test('letters that look like marks or datums are read for what they are', () => {
+  expect(labels('52DEG4461250983')).toEqual(['MGRS']);
+  const sheet = { crs: crsFromCode(2056), bbox: [7.4, 46.9, 7.5, 47] };
+  expect(read('2 600 000 / 1 200 000 CH1903+', { sheet })).toMatchObject([
+    { text: 'E 2600000 N 1200000 m CH1903+' },
+  ]);
 });
 
 test.each(['free', 'plus'])('the %s plan cannot read MGRS or the map’s grid', (plan) => {

@@ -1,4 +1,5 @@
 import { type Crs, WGS84 } from '@core/crs/crs';
+import { UserError } from '@core/errors';
 import { distanceM } from '@core/geo/sphere';
 import type { LonLat } from '@core/geo/types';
 
@@ -24,6 +25,7 @@ const SAME_PLACE_M = 2.5;
 
 const DEGREES = String.raw`(-?\d+(?:\.\d+)?)`;
 const WKT_POINT = new RegExp(String.raw`^\s*POINT\s*Z?\s*\(\s*${DEGREES}\s+${DEGREES}`, 'i');
+const WITH_HEIGHT = /^\s*(-?\d+\.\d+)[,\s]+(-?\d+\.\d+)[,\s]+-?[\d.]+ ?(m|ft)?\s*$/;
 
 /** Latitude and longitude in maps' links. A pin comes before the middle of the view. */
 const LINKS = [
@@ -37,20 +39,28 @@ const LINKS = [
 function unwrap(typed: string): string {
   const point = WKT_POINT.exec(typed);
   if (point) return `lat ${point[2]} lon ${point[1]}`;
+  const withHeight = WITH_HEIGHT.exec(typed);
+  if (withHeight) return `${withHeight[1]}, ${withHeight[2]}`;
   const link = LINKS.map((pattern) => pattern.exec(typed)).find(Boolean);
   return link ? `lat ${link[1]} lon ${link[2]} ${WGS84.datum}` : typed;
 }
 
+const AS_WGS84 = /\b(NAD ?83|ETRS ?89|GDA ?(94|2020)|NZGD ?2000)\b/i;
+const OLD_DATUM = /\b(NAD ?27|ED ?50|OSGB ?36|AGD ?(66|84)|NZGD ?49)\b/i;
+
 /** Matches a name however it is spaced or punctuated. */
 const spelling = (name: string) =>
-  new RegExp(`\\b${name.match(/[a-z]+|\d+/gi)?.join('\\W*')}\\b`, 'i');
+  new RegExp(`\\b${name.match(/[a-z]+|\d+/gi)?.join('\\W*')}\\b\\+?`, 'i');
 
 /** The text less any datum that it names, and the datums that it may be on. */
 function takeDatum(text: string, crs: Crs | undefined): [string, Crs[]] {
   const own = crs && hasOwnDatum(crs) ? crs : undefined;
   const named = [WGS84, crs].find((each) => each && spelling(each.datum).test(text));
-  if (!named) return [text, own ? [own, WGS84] : [WGS84]];
-  return [text.replace(spelling(named.datum), ' '), [named === own ? own : WGS84]];
+  if (named) return [text.replace(spelling(named.datum), ' '), [named === own ? own : WGS84]];
+  if (AS_WGS84.test(text)) return [text.replace(AS_WGS84, ' '), [WGS84]];
+  const [other] = OLD_DATUM.exec(text) ?? [];
+  if (other) throw new UserError(`To read coordinates on ${other}, open a map that is on it.`);
+  return [text, own ? [own, WGS84] : [WGS84]];
 }
 
 function describe({ at, format, datum, remark }: Candidate, typed: string, crs?: Crs): Reading {

@@ -15,7 +15,7 @@ function labelledAngle(text: string) {
   const angle = parseAngle(text.replace(LABEL, ''));
   if (!angle || (named && (angle.axis ?? named) !== named)) return null;
   const signed = !!angle.axis || /[+-]/.test(text);
-  return { ...angle, signed, axis: angle.axis ?? named, marked: text.includes('°') };
+  return { ...angle, signed, axis: angle.axis ?? named, marked: /[°.]/.test(text) };
 }
 
 /** Every way to cut the text into two angles; those with halves alike, where there are any. */

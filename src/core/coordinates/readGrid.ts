@@ -11,9 +11,10 @@ import { type Candidate, isNear, preferring, type Surroundings } from './reading
 import { fromUtm, hemisphereOf, liesInBand, POLAR, zoneAt, zoneCrs } from './utm';
 
 const MGRS = /^(?:(\d{1,2}) ?([C-X])|([ABYZ])) ?([A-Z]{2}) ?(\d+)(?:,? (\d+))?$/;
-const ZONE_FIRST = /^(?:ZONE ?)?(?:(\d{1,2})(?: ?([C-X]))?|([ABYZ]))[,;:]? (.+)$/;
+const ZONE_FIRST = /^(?:ZONE ?)?(?:(\d{1,2})(?: ?([C-X]))?|([ABYZ]))(?:[,;:]? |(?<=[A-Z]))(.+)$/;
 const ZONE_LAST = /^(.+?),? (ZONE ?\d{1,2} ?[C-X]?|\d{1,2} ?[C-X])$/;
 const LENGTH = String.raw`(-?\d(?:[\d.,']*\d)?)(?: ?(M|FTUS|FT))?`;
+const SPACED = /\b(?<![.,])\d{1,3}( \d{3})+\b/g;
 const PAIR = new RegExp(
   `^(?:([ENXY])[:=]? ?)?${LENGTH}(?: ?([EN]))??(?: ?[;/] ?|,? |,)` +
     `(?:([ENXY])[:=]? ?)?${LENGTH}(?: ?([EN]))?$`,
@@ -28,7 +29,9 @@ const readLength = (text = '') => readNumber(text) ?? readNumber(text.replace(/,
 /** Two lengths as easting and northing, in each order that their labels allow. */
 function readPair(text: string): { orders: XY[]; unit?: string } | null {
   const [, before, first, unit, after, nextBefore, second, nextUnit, nextAfter] =
-    PAIR.exec(text) ?? [];
+    PAIR.exec(text) ??
+    PAIR.exec(text.replace(SPACED, (digits) => digits.replaceAll(' ', ''))) ??
+    [];
   const [a, b] = [readLength(first), readLength(second)];
   if (a === null || b === null) return null;
   // A letter between the two belongs to the first if the second has one behind it.
@@ -71,7 +74,9 @@ export function readUtm(text: string, datums: Crs[], around: Surroundings): Cand
   if (!orders?.some(([easting]) => easting >= 1000)) return null;
   const zone = requireZone(number);
   const letter = utmBand ?? polarBand;
-  const xy = orders.find(([x, y]) => zone === POLAR || (x > 1e5 && x < 9e5 && y >= 0 && y <= 1e7));
+  const xy = orders.find(
+    ([x, y]) => zone === POLAR || (x > 1e5 && x < 9e5 && Math.abs(y) < 1.001e7),
+  );
   if (!xy) throw new UserError('A UTM easting has six digits, and a northing up to seven.');
 
   const fitting = (['N', 'S'] as const)

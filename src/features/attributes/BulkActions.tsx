@@ -47,7 +47,7 @@ export function BulkActions({ layer, columns, ids, onDone }: Props) {
       {only && <BarButton icon="map-outline" label="Show" onPress={() => showFeature(only)} />}
       <BarButton icon="layers-outline" label="Move" onPress={() => setOpen('move')} />
       <BarButton icon="export-variant" label="Export" onPress={() => setOpen('export')} />
-      <BarButton icon="delete-outline" label="Delete" onPress={() => setOpen('delete')} />
+      <BarButton icon="trash-can-outline" label="Delete" onPress={() => setOpen('delete')} />
       {open === 'value' && (
         <ValueSheet
           {...sheet}

@@ -57,7 +57,7 @@ export function FieldMenu({ layer: { id, schema }, field: { key }, onDone, onClo
         schema.at(-1)?.key !== key && shift('down'),
         {
           title: 'Delete',
-          icon: 'delete-outline',
+          icon: 'trash-can-outline',
           tone: 'danger',
           stay: true,
           onPress: () => notices.attempt(countValues),

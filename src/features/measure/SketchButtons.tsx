@@ -10,7 +10,7 @@ export function SketchButtons({ sketch }: { sketch: Sketch }) {
     <>
       {selected !== null && (
         <IconButton
-          icon="delete-outline"
+          icon="trash-can-outline"
           tone="danger"
           label="Remove this point"
           onPress={() => sketch.remove(selected)}
