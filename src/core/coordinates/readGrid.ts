@@ -70,7 +70,8 @@ export function readMgrs(text: string, datums: Crs[], { plan }: Surroundings): C
 export function readUtm(text: string, datums: Crs[], around: Surroundings): Candidate[] | null {
   const [, number, utmBand, polarBand, rest = ''] =
     ZONE_FIRST.exec(text) ?? ZONE_FIRST.exec(text.replace(ZONE_LAST, '$2 $1')) ?? [];
-  const orders = readPair(rest)?.orders;
+  // The 2 of "2 600 000" is no zone.
+  const orders = /^\d+ \d{3} /.test(text) ? undefined : readPair(rest)?.orders;
   if (!orders?.some(([easting]) => easting >= 1000)) return null;
   const zone = requireZone(number);
   const letter = utmBand ?? polarBand;

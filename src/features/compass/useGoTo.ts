@@ -1,5 +1,5 @@
-import { bboxOf } from '@core/features/geometry';
 import type { Target } from '@core/model/target';
+import { frameOfLeg } from '@core/scene/goToOverlay';
 import { useGoToMap } from '@features/map/useGoToMap';
 import { useApp } from '@features/shell/appContext';
 
@@ -13,7 +13,6 @@ export function useGoTo(): (target: Target) => void {
     notices.attempt(async () => {
       await goTo.start(target);
       const here = position.getState().fix?.at ?? target.at;
-      const show = bboxOf({ type: 'MultiPoint', coordinates: [here, target.at] });
-      goToMap({ show, tool: GO_TO_TOOL });
+      goToMap({ show: frameOfLeg(here, target.at), tool: GO_TO_TOOL });
     });
 }
