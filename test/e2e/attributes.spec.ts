@@ -41,6 +41,8 @@ test('Pro retypes a field without losing a value, then edits rows in bulk', asyn
   await app.button('Bore of Culvert 6: 900').click();
   await app.field('Bore').fill('1500');
   await app.button('Save').click();
+  await page.getByTestId('rows').evaluate((rows) => (rows.scrollTop = rows.scrollHeight));
+  await expect(page.getByRole('checkbox', { name: 'Culvert 119' })).toBeInViewport();
   await app.button('Name column').click();
   await app.button('Z to A').click();
   await expect(page.getByRole('checkbox', { name: 'Culvert 120' })).toBeInViewport();

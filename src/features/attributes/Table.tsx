@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import {
   Animated,
+  FlatList,
   type NativeScrollEvent,
   StyleSheet,
   useWindowDimensions,
@@ -11,7 +11,7 @@ import {
 import type { Order } from '@core/attributes/arrangeRows';
 import type { Column } from '@core/attributes/columns';
 import type { Feature } from '@core/model/feature';
-import { space } from '@ui/tokens';
+import { space, touch } from '@ui/tokens';
 
 import { TableHeader } from './TableHeader';
 import { CELL_WIDTH, NAME_WIDTH } from './tableLayout';
@@ -32,11 +32,13 @@ interface Props {
 
 export function Table({ columns, rows, order, selection, onColumn, onCell }: Props) {
   const { ids, toggle, toggleAll } = selection;
-  const fitting = Math.ceil((useWindowDimensions().width - NAME_WIDTH) / CELL_WIDTH);
+  const { width, height, fontScale } = useWindowDimensions();
+  const rowHeight = Math.round(touch.least * Math.max(1, Math.min(2, fontScale))) + 1;
+  const fitting = Math.ceil((width - NAME_WIDTH) / CELL_WIDTH);
   const [scrolled] = useState(() => new Animated.Value(0));
   const [passed, setPassed] = useState(0);
-  const list = useRef<FlashListRef<Feature>>(null);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [order]);
+  const list = useRef<FlatList<Feature>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [order]);
 
   const across = useMemo(() => {
     const first = Math.max(0, passed - STRIDE);
@@ -77,17 +79,21 @@ export function Table({ columns, rows, order, selection, onColumn, onCell }: Pro
           onToggleAll={toggleAll}
           onColumn={onColumn}
         />
-        <FlashList
+        {/* FlashList guesses its rows' heights, and goes blank after a jump through a long list. */}
+        <FlatList
           testID="rows"
           ref={list}
           data={rows}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
+          getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
+          initialNumToRender={Math.ceil(height / rowHeight)}
+          windowSize={5}
           renderItem={({ item }) => (
             <TableRow
               feature={item}
               across={across}
+              height={rowHeight}
               ticked={ids.has(item.id)}
               onToggle={toggle}
               onCell={onCell}

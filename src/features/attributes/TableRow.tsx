@@ -16,6 +16,7 @@ const LONGEST_SHOWN = 80;
 interface Props {
   feature: Feature;
   across: Across;
+  height: number;
   ticked: boolean;
   onToggle: (id: string) => void;
   onCell: (feature: Feature, column: Column) => void;
@@ -24,6 +25,7 @@ interface Props {
 export const TableRow = memo(function TableRow({
   feature,
   across,
+  height,
   ticked,
   onToggle,
   onCell,
@@ -62,7 +64,7 @@ export const TableRow = memo(function TableRow({
   }
 
   return (
-    <View style={[styles.row, paint]}>
+    <View style={[styles.row, paint, { height }]}>
       <Animated.View style={[styles.name, paint, across.frozen, { marginRight: across.gap }]}>
         <Touch
           role="checkbox"
