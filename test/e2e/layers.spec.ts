@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { PNG } from 'pngjs';
 
 import { PRACTICE_CENTRE } from '../../dev/practice/place';
@@ -69,6 +71,11 @@ test('features are drawn with labels, and are tapped, added, edited and moved on
   await app.map.tap(at(0, -1.6));
   await expect(heading('Block 4')).toBeVisible();
   await app.look('area-card');
+  await app.button('Share').click();
+  await app.button(/^As a file/).click();
+  const download = page.waitForEvent('download');
+  await app.button(/^CSV/).click();
+  expect(await readFile(await (await download).path(), 'utf8')).toMatch(/Block 4/);
   await app.map.tap(at(-1.5, -0.4));
   await expect(heading('Main trail')).toBeVisible();
   await app.map.tap(at(-3.5, 0.4));

@@ -1,6 +1,7 @@
 import piexif from 'piexifjs';
 
 import { PlanError } from '@core/plans';
+import { toGround } from '@core/scene/camera';
 
 import { importCulverts } from '../fixtures/field/culverts';
 import { everything, launch, photoFiles, point, putAway } from '../support/fieldData';
@@ -235,6 +236,19 @@ test('a tap takes the nearest shown feature, and steps through those on one spot
   expect(app.mapView.getState().tool).toBeNull();
   await app.layers.restyle(layerId, { visible: false });
   expect(tapped(7)).toBe(false);
+});
+
+test('the map moves only if the card would cover what was tapped', async () => {
+  const app = await onMap();
+  const moveAfterTap = async (y) => {
+    app.mapView.resize({ width: 400, height: 600 });
+    const at = toGround(app.mapView.getState().viewport!, [200, y]);
+    await app.features.load((await app.features.add(point(...at))).layerId);
+    app.selection.tap(at, 'point');
+    app.mapView.resize({ width: 400, height: 350 });
+    return app.mapView.getState().move?.centre[1] === at[1];
+  };
+  expect([await moveAfterTap(350), await moveAfterTap(550)]).toEqual([false, true]);
 });
 
 test.each(['free', 'plus'])(

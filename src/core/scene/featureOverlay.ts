@@ -154,7 +154,8 @@ export function featureLayers(
     minzoom: labelsFromZoom,
     layout: {
       'text-field': ['get', 'label'],
-      'text-font': [LABEL_FONT],
+      // On a phone, any list that starts with text is taken for an expression.
+      'text-font': ['literal', [LABEL_FONT]],
       'text-size': 14,
       ...(geometryType === 'line' && { 'symbol-placement': 'line', 'text-offset': [0, -1] }),
       ...(geometryType === 'point' && {
