@@ -55,7 +55,6 @@ export function FeatureList({ features, layer }: { features: readonly Feature[];
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      scrollEventThrottle={1}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={10}
       onEndReached={() => setRows(shown.length + ROWS_AT_A_TIME)}

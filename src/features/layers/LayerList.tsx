@@ -17,7 +17,6 @@ export function LayerList({ onCreate }: { onCreate: () => void }) {
         <FlashList
           data={layers}
           keyExtractor={({ id }) => id}
-          scrollEventThrottle={1}
           maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => <LayerRow layer={item} onMenu={setMenuId} />}
         />
