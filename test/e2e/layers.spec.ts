@@ -104,6 +104,10 @@ test('features are drawn with labels, and are tapped, added, edited and moved on
     await app.map.expectColour(at(-1, 1.8), GREEN);
     await app.map.tap(at(-1, 1.8));
     await expect(app.text('2026-04-03')).toBeVisible();
+    await app.button('More').click();
+    await app.button('Three-word address').click();
+    await expect(app.text('Needs a connection')).toBeVisible();
+    await app.button('Close').click();
   });
 
   await test.step('a move can be undone', async () => {

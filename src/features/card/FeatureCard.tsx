@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { anchorOf } from '@core/features/geometry';
@@ -12,6 +12,7 @@ import { formatDistance } from '@core/units/distance';
 import { useFenceAround } from '@features/geofences/useFenceAround';
 import { featureTitle } from '@features/layers/labels';
 import { useFeature, useLayer } from '@features/layers/useFeatures';
+import { WordAddressLine } from '@features/search/WordAddressLine';
 import { useUnits } from '@features/settings/useUnits';
 import { useApp } from '@features/shell/appContext';
 import { SymbolMark } from '@features/symbols/SymbolMark';
@@ -19,6 +20,7 @@ import { useFollowLine } from '@features/tracks/useFollowLine';
 import { IconButton } from '@ui/IconButton';
 import { MenuSheet } from '@ui/MenuSheet';
 import { Row } from '@ui/Row';
+import { Sheet } from '@ui/Sheet';
 import { SheetHeader } from '@ui/SheetHeader';
 import { Text } from '@ui/Text';
 import { space } from '@ui/tokens';
@@ -51,7 +53,7 @@ export function FeatureCard() {
   const layer = useLayer(feature?.layerId);
   const [fenceAround, followLine] = [useFenceAround(), useFollowLine()];
   const { height } = useWindowDimensions();
-  const [more, setMore] = useState(false);
+  const [sheet, setSheet] = useState<'more' | 'words' | null>(null);
   if (!feature || !layer) return null;
   if (moving) return <MovePanel feature={feature} />;
 
@@ -62,7 +64,7 @@ export function FeatureCard() {
     <>
       <SheetHeader
         title={name}
-        actions={<IconButton icon="dots-vertical" label="More" onPress={() => setMore(true)} />}
+        actions={<IconButton icon="dots-vertical" label="More" onPress={() => setSheet('more')} />}
         onClose={() => mapView.setTool(null)}
       />
       <Subtitle feature={feature} layer={layer} />
@@ -77,11 +79,17 @@ export function FeatureCard() {
         <FeatureFacts feature={feature} layer={layer} />
       </ScrollView>
       <FeatureActions feature={feature} />
-      {more && (
+      {sheet === 'more' && (
         <MenuSheet
           title={name}
-          onClose={() => setMore(false)}
+          onClose={() => setSheet(null)}
           items={[
+            // Only on request, because looking it up sends the point to the server.
+            geometry.type === 'Point' && {
+              icon: 'format-quote-close',
+              title: 'Three-word address',
+              onPress: () => setSheet('words'),
+            },
             isLine && {
               icon: 'routes',
               title: 'Follow this line',
@@ -99,6 +107,13 @@ export function FeatureCard() {
             },
           ]}
         />
+      )}
+      {sheet === 'words' && (
+        <Sheet title={name} onClose={() => setSheet(null)}>
+          <View style={{ paddingRight: space.md }}>
+            <WordAddressLine at={anchorOf(geometry)} />
+          </View>
+        </Sheet>
       )}
     </>
   );
