@@ -43,7 +43,6 @@ export async function buildPage(root: string): Promise<{ html: string; inputs: s
   ]);
   const wasm = {
     kernels: kernels.wasm,
-    jpeg: await readFile(require.resolve('@jsquash/jpeg/codec/dec/mozjpeg_dec.wasm')),
     pdfium: await readFile(require.resolve('@embedpdf/pdfium/pdfium.wasm')),
     sqlite: await readFile(require.resolve('sql.js/dist/sql-wasm-browser.wasm')),
   };

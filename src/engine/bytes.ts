@@ -9,3 +9,11 @@ export function joinBytes(parts: ArrayLike<number>[]): Bytes {
   }
   return joined;
 }
+
+let nowhere: MessagePort | undefined;
+
+/** Frees a buffer now, and not at some later collection, by handing it to a closed port. */
+export function release({ buffer }: Bytes): void {
+  if (!nowhere) (nowhere = new MessageChannel().port1).close();
+  nowhere.postMessage(null, [buffer]);
+}

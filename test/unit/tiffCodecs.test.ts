@@ -6,6 +6,7 @@ import { getDecoder } from 'geotiff';
 
 import { openDeflate } from '@engine/tiff/codecs/deflate';
 import { openFax } from '@engine/tiff/codecs/fax';
+import { openJpeg } from '@engine/tiff/codecs/jpeg';
 import { openLzw } from '@engine/tiff/codecs/lzw';
 import { openPackBits } from '@engine/tiff/codecs/packBits';
 import { readDirectories } from '@engine/tiff/directory';
@@ -20,14 +21,14 @@ const ROOM = 100_000;
 async function decoderFor(open, image = {}) {
   const kernels = new WebAssembly.Module((await compileKernels()).wasm);
   const layout = { blockWidth: ROOM, blockRows: 1, bands: 1, bits: 8, ...image };
-  const { decode } = await open(layout, { kernels });
+  const { decode } = await open(layout, kernels);
   return async (packed: Uint8Array, pieceBytes = packed.length) => {
     let at = 0;
     const next = () => packed.subarray(at, (at += pieceBytes));
     const more = async () => (at < packed.length ? next() : null);
     const block = { head: next(), complete: at >= packed.length, more, rows: layout.blockRows };
     const pieces = [];
-    for await (const piece of decode(block)) pieces.push(piece);
+    for await (const piece of decode(block)) pieces.push(piece.slice());
     return Buffer.concat(pieces);
   };
 }
@@ -133,3 +134,28 @@ test.each(['runs', 'group-3', 'group-3-2d', 'group-4'])('fax %s undoes libtiff',
   const strip = await read(await tags.number('StripOffsets'), await tags.number('StripByteCounts'));
   expect(wanted.equals(await decode(strip, 100))).toBe(true);
 });
+
+test.each(['420', '422', 'grey'])(
+  'JPEG %s agrees with libjpeg, also after damaged blocks',
+  async (name) => {
+    const [jpeg, reference] = ['jpg', 'ppm'].map((kind) =>
+      readFileSync(`${__dirname}/../fixtures/tiff/noise-${name}.${kind}`),
+    );
+    const decode = await decoderFor(openJpeg, {
+      blockWidth: 27,
+      blockRows: 83,
+      photometric: 6,
+      jpegTables: new Uint8Array(),
+    });
+    for (let at = jpeg.length - 200; at < jpeg.length; at += 9)
+      await decode(Uint8Array.from(jpeg).fill(at, at, at + 9));
+    expect((await decode(Uint8Array.from(jpeg.subarray(0, -60)))).length).toBeLessThan(27 * 83 * 4);
+
+    const pixels = await decode(Uint8Array.from(jpeg));
+    const gaps = reference
+      .subarray(-27 * 83 * 3)
+      .map((value, at) => Math.abs(value - pixels[at + Math.floor(at / 3)]));
+    expect(pixels).toHaveLength(27 * 83 * 4);
+    expect(Math.max(...gaps)).toBeLessThanOrEqual(4);
+  },
+);

@@ -2,6 +2,7 @@ type Kernel =
   | 'accumulate'
   | 'coverage'
   | 'decodeLzw'
+  | 'decodeUnits'
   | 'encodeScan'
   | 'halve'
   | 'inflate'
@@ -9,6 +10,7 @@ type Kernel =
   | 'lookUp'
   | 'narrow'
   | 'placeQuarter'
+  | 'startScan'
   | 'toPalette'
   | 'unpackBits'
   | 'warp';

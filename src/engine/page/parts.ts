@@ -4,7 +4,7 @@ import { UserError } from '@core/errors';
 import type { Bytes } from '@engine/job';
 
 /** The WebAssembly modules that lie in the page, compressed, until a job needs one. */
-export type WasmPart = 'kernels' | 'jpeg' | 'pdfium' | 'sqlite';
+export type WasmPart = 'kernels' | 'pdfium' | 'sqlite';
 
 const NO_WASM =
   'Lockdown Mode is stopping Backsight from reading this file. In Settings, open Privacy & ' +

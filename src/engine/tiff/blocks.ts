@@ -8,7 +8,7 @@ const FETCH_BYTES = 1 << 20;
 /** Blocks this close together are fetched as one range. */
 const GAP_BYTES = 64;
 /** A codec's tables come before its first row. */
-const PREAMBLE_BYTES = 256;
+const PREAMBLE_BYTES = 640;
 
 const BITS_REVERSED = Uint8Array.from({ length: 256 }, (_, byte) =>
   parseInt([...byte.toString(2).padStart(8, '0')].reverse().join(''), 2),

@@ -35,13 +35,13 @@ async function readStructure(file: InputFile) {
 
 async function picturesOf(file: InputFile, tags: Tags, levels: Level[]) {
   const level = levels[0]!;
-  const modules = { kernels: await wasmPart('kernels'), jpeg: await wasmPart('jpeg') };
-  const access = { readRanges: file.readRanges, modules };
+  const kernels = await wasmPart('kernels');
+  const access = { readRanges: file.readRanges, kernels };
   const look = await readLook(tags, levels, access).catch(blame('colours'));
   const picture: Picture<TiffRecipe> = {
     widthPx: level.image.widthPx,
     heightPx: level.image.heightPx,
-    recipe: { level, look, modules, shrink: 1 },
+    recipe: { level, look, kernels, shrink: 1 },
     // A reader that starts inside a block has to unpack it from the top.
     maxReaders: blocksDown(level.image),
   };

@@ -1,7 +1,6 @@
 import { wordsOf } from '@engine/kernels/kernels';
 import type { OpenRows } from '@engine/raster/source';
 
-import type { Modules } from './codecs/codec';
 import type { Line } from './colour';
 import { decodedBytes } from './image';
 import type { Level } from './layout';
@@ -12,7 +11,7 @@ import { openSamples } from './samples';
 export interface TiffRecipe {
   level: Level;
   look: Look;
-  modules: Modules;
+  kernels: WebAssembly.Module;
   /** How many of the sheet's own pixels lie across one of this level's. */
   shrink: number;
   /** For a preview, the level's row behind each of its rows. */
@@ -20,7 +19,7 @@ export interface TiffRecipe {
   glance?: boolean;
 }
 
-const STRIP_BAND_ROWS = 64;
+const BAND_ROWS = 64;
 const BAND_BYTES = 48e6;
 /** How far ahead to fetch, so that the bridge works while the worker does. */
 const AHEAD_ROWS = 256;
@@ -30,12 +29,13 @@ function hideWhereZero({ values, step }: Line, out: Int32Array): void {
 }
 
 export const openTiffRows: OpenRows<TiffRecipe> = async ({ widthPx, recipe }, readRanges) => {
-  const { level, look, modules, glance } = recipe;
+  const { level, look, glance } = recipe;
   const { image } = level;
-  const wanted = !image.tiled ? STRIP_BAND_ROWS : glance ? 2 : Math.min(image.blockRows, 256);
+  // Each row of a glance at tiles is much work, and there are few to share out.
+  const wanted = image.tiled && glance ? 2 : BAND_ROWS;
   const bandRows = Math.min(wanted, Math.ceil((BAND_BYTES * image.heightPx) / decodedBytes(image)));
 
-  const access = { readRanges, modules, glance };
+  const access = { readRanges, kernels: recipe.kernels, glance };
   const bands = look.alphaBand === undefined ? look.bands : [...look.bands, look.alphaBand];
   const samples = await openSamples(image, bands, bandRows, access);
   const maskAccess = { ...access, glance: glance && level.mask?.blockRows === image.blockRows };

@@ -3,26 +3,17 @@ import { createKernels } from '@engine/kernels/kernels';
 
 import { blockFetcher } from './blocks';
 import { codecOf } from './codecs';
-import type { Modules } from './codecs/codec';
 import { paintAreas, type Line } from './colour';
-import { blame, damaged } from './errors';
+import { Cursor } from './cursor';
+import { blame } from './errors';
 import { bandsInBlock, blocksAcross, blocksDown, type TiffImage } from './image';
 import { isPacked, numberReader, viewOf } from './numbers';
 
 export interface Access {
   readRanges: InputFile['readRanges'];
-  modules: Modules;
+  kernels: WebAssembly.Module;
   /** Promises that only the first row of any block will be read. */
   glance?: boolean;
-}
-
-/** How far one block has been unpacked. */
-interface Cursor {
-  block: number;
-  pieces: AsyncGenerator<Uint8Array>;
-  piece: Uint8Array;
-  /** Where `piece` starts among the block's unpacked bytes. */
-  at: number;
 }
 
 /** The rows that one read wants from one row of blocks. */
@@ -41,7 +32,7 @@ export async function openSamples(
   access: Access,
 ) {
   const codec = codecOf(image);
-  const { decode, bands: step = bandsInBlock(image) } = await codec.open(image, access.modules);
+  const { decode, bands: step = bandsInBlock(image) } = await codec.open(image, access.kernels);
   const glance = !!access.glance && codec.reads !== 'whole';
   const blocks = blockFetcher(image, access.readRanges, glance);
   const across = blocksAcross(image);
@@ -50,7 +41,7 @@ export async function openSamples(
 
   const planeBands = image.planar ? bands : [0];
   const stride = image.blockWidth * across * step;
-  const kernels = await createKernels(access.modules.kernels, {
+  const kernels = await createKernels(access.kernels, {
     bytes: planeBands.length * mostRows * rowBytes,
     spread: isPacked(image) ? planeBands.length * mostRows * stride * 2 : 0,
     ...paintAreas(image.widthPx),
@@ -69,7 +60,7 @@ export async function openSamples(
       plane,
       x,
       blockAt: (blockRow: number) => (plane.band * blocksDown(image) + blockRow) * across + x,
-      cursor: null as Cursor | null,
+      cursor: new Cursor(runBytes),
     })),
   );
   type Column = (typeof columns)[number];
@@ -89,8 +80,7 @@ export async function openSamples(
   }
 
   const needsOpening = ({ cursor, blockAt }: Column, { blockRow, rows }: Wanted) =>
-    image.lengths[blockAt(blockRow)]! > 0 &&
-    (cursor?.block !== blockAt(blockRow) || cursor.at > rows[0]! * runBytes);
+    image.lengths[blockAt(blockRow)]! > 0 && !cursor.canReach(blockAt(blockRow), rows[0]!);
 
   function fetch(groups: Wanted[]): void {
     blocks.fetch(
@@ -100,32 +90,27 @@ export async function openSamples(
     );
   }
 
-  async function copyColumn(column: Column, groups: Wanted[], empty: Bytes[]): Promise<void> {
-    const { bytes } = column.plane;
+  /** Returns the runs of any block that was never written. */
+  async function unpack(groups: Wanted[]): Promise<Bytes[]> {
+    const empty: Bytes[] = [];
     for (const wanted of groups) {
-      const block = column.blockAt(wanted.blockRow);
-      if (needsOpening(column, wanted)) {
-        const pieces = decode(await blocks.take(block));
-        column.cursor = { block, pieces, piece: emptyRun.subarray(0, 0), at: 0 };
-      }
-      const { cursor } = column;
-      let out = wanted.place * rowBytes + column.x * runBytes;
-      for (const row of wanted.rows) {
-        if (cursor?.block !== block) empty.push(bytes.subarray(out, out + runBytes));
-        for (let done = 0; cursor?.block === block;) {
-          const from = row * runBytes + done - cursor.at;
-          const part = cursor.piece.subarray(from, from + runBytes - done);
-          bytes.set(part, out + done);
-          done += part.length;
-          if (done === runBytes) break;
-          const next = await cursor.pieces.next();
-          if (next.done) throw damaged('picture');
-          cursor.at += cursor.piece.length;
-          cursor.piece = next.value;
+      const { blockRow, rows, place } = wanted;
+      for (const column of columns) {
+        const block = column.blockAt(blockRow);
+        const into = column.plane.bytes.subarray(place * rowBytes + column.x * runBytes);
+        const { cursor } = column;
+        if (needsOpening(column, wanted)) cursor.open(block, decode(await blocks.take(block)));
+        if (cursor.block !== block) {
+          empty.push(
+            ...rows.map((_, at) => into.subarray(at * rowBytes, at * rowBytes + runBytes)),
+          );
+          continue;
         }
-        out += rowBytes;
+        await cursor.copy(rows, into, rowBytes);
+        cursor.keepFrom(rows.at(-1)! + 1);
       }
     }
+    return empty;
   }
 
   return {
@@ -137,8 +122,7 @@ export async function openSamples(
       const groups = byBlockRow(rows);
       fetch(groups);
       fetch(byBlockRow(ahead));
-      const empty: Bytes[] = [];
-      await Promise.all(columns.map((it) => copyColumn(it, groups, empty))).catch(blame('picture'));
+      const empty = await unpack(groups).catch(blame('picture'));
 
       for (const run of empty) run.fill(0);
       const length = rows.length * rowBytes;

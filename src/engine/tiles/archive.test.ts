@@ -8,7 +8,7 @@ test.each([4, 90])(
     const parts: Uint8Array[] = [];
     let file: Buffer;
     const output = {
-      append: async (bytes) => void parts.push(bytes),
+      append: async (bytes) => void parts.push(bytes.slice()),
       close: async (header) => (file = Buffer.concat(parts)).set(header),
     };
     const archive = await startArchive(
@@ -21,7 +21,8 @@ test.each([4, 90])(
       x: 2 ** 20 - 2 + (at % side),
       y: 2 ** 19 + Math.floor(at / side),
     }));
-    for (const tile of tiles) await archive.add(tile, Buffer.from(`${tile.x}/${tile.y}`));
+    for (const tile of tiles)
+      await archive.add(tile, new TextEncoder().encode(`${tile.x}/${tile.y}`));
     await archive.finish();
 
     const reader = new PMTiles({

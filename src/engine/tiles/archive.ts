@@ -3,8 +3,8 @@ import { Compression, TileType, zxyToTileId, type Entry } from 'pmtiles';
 import { bboxCentre } from '@core/geo/bbox';
 import type { Bbox } from '@core/geo/types';
 import type { Pyramid } from '@core/model/sheet';
-import { joinBytes } from '@engine/bytes';
-import type { OutputFile } from '@engine/job';
+import { joinBytes, release } from '@engine/bytes';
+import type { Bytes, OutputFile } from '@engine/job';
 
 import type { TileAt } from './plan';
 
@@ -66,11 +66,14 @@ export async function startArchive(file: OutputFile, pyramid: Pyramid, bbox: Bbo
   await file.append(new Uint8Array(FRONT_BYTES));
 
   return {
-    add({ zoom, x, y }: TileAt, image: Uint8Array): Promise<void> {
+    /** Frees the image's buffer. */
+    add({ zoom, x, y }: TileAt, image: Bytes): Promise<void> {
       const tileId = zxyToTileId(zoom, x & (2 ** zoom - 1), y);
       entries.push({ tileId, runLength: 1, offset: tileBytes, length: image.length });
       tileBytes += image.length;
-      return file.append(image);
+      const written = file.append(image);
+      release(image);
+      return written;
     },
 
     async finish(): Promise<void> {

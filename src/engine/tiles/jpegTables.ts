@@ -1,7 +1,8 @@
+import { SCALES, ZIGZAG } from '@engine/kernels/coefficients';
+
 // The example tables of ITU-T T.81, annex K, for brightness and then for colour.
 
 const fromHex = (hex: string): number[] => hex.match(/../g)!.map((pair) => parseInt(pair, 16));
-const upTo = (count: number) => Array.from({ length: count }, (_, index) => index);
 
 /** At libjpeg's quality 85, in zigzag order. */
 const QUANTISERS = [
@@ -17,12 +18,12 @@ interface Huffman {
 }
 
 const DC = ['00010501010101010100000000000000', '00030101010101010101010000000000'].map(
-  (counts): Huffman => ({ counts: fromHex(counts), symbols: upTo(12) }),
+  (counts): Huffman => ({ counts: fromHex(counts), symbols: [...Array(12).keys()] }),
 );
 
 /** After the symbols with short codes come all other pairs of a run and a size, in order. */
 function acTable(counts: string, commonest: string): Huffman {
-  const pairs = upTo(256).filter((symbol) => symbol % 16 >= 1 && symbol % 16 <= 10);
+  const pairs = [...Array(256).keys()].filter((symbol) => symbol % 16 >= 1 && symbol % 16 <= 10);
   return { counts: fromHex(counts), symbols: [...new Set([...fromHex(commonest), ...pairs])] };
 }
 
@@ -36,12 +37,6 @@ const AC = [
     '000102031104052131061241510761711322328108144291a1b1c109233352f0156272d10a162434e125f1',
   ),
 ];
-
-/** Where the kernel keeps each coefficient of the zigzag; its blocks are transposed. */
-const ZIGZAG = upTo(15).flatMap((diagonal) => {
-  const places = upTo(64).filter((place) => (place >> 3) + (place & 7) === diagonal);
-  return diagonal % 2 ? places.reverse() : places;
-});
 
 /** Each symbol's code, with room after it for its value: the bits << 5 | their count. */
 function codesOf({ counts, symbols }: Huffman, slots: number): Uint32Array {
@@ -59,10 +54,9 @@ function codesOf({ counts, symbols }: Huffman, slots: number): Uint32Array {
 
 /** As 15-bit fractions that also take out the scale which the fast transform leaves in. */
 function reciprocalsOf(quantisers: number[]): Int16Array {
-  const scale = (wave: number) => (wave ? Math.SQRT2 * Math.cos((wave * Math.PI) / 16) : 1);
   const reciprocals = new Int16Array(64);
   ZIGZAG.forEach((place, index) => {
-    const divisor = 8 * quantisers[index]! * scale(place >> 3) * scale(place & 7);
+    const divisor = 8 * quantisers[index]! * SCALES[index]!;
     reciprocals[place] = Math.round(32768 / divisor);
   });
   return reciprocals;

@@ -1,6 +1,6 @@
 // The 8 × 8 cosine transform of Arai, Agui and Nakajima, on eight 16-bit columns at once.
 
-function times(value: v128, factor: f64): v128 {
+export function times(value: v128, factor: f64): v128 {
   return i16x8.q15mulr_sat_s(value, i16x8.splat((factor * 32768) as i16));
 }
 
@@ -79,4 +79,47 @@ export function transform(block: usize): void {
   transformColumns(block);
   transpose(block);
   transformColumns(block);
+}
+
+function timesRoot2(value: v128): v128 {
+  return i16x8.add(value, inline.always(times(value, 0.414213562)));
+}
+
+function restoreColumns(block: usize): void {
+  const flatSum = i16x8.add(v128.load(block, 0), v128.load(block, 64));
+  const flatGap = i16x8.sub(v128.load(block, 0), v128.load(block, 64));
+  const waveSum = i16x8.add(v128.load(block, 32), v128.load(block, 96));
+  const waveGap = i16x8.sub(v128.load(block, 32), v128.load(block, 96));
+  const turned = i16x8.sub(inline.always(timesRoot2(waveGap)), waveSum);
+  const even0 = i16x8.add(flatSum, waveSum);
+  const even1 = i16x8.add(flatGap, turned);
+  const even2 = i16x8.sub(flatGap, turned);
+  const even3 = i16x8.sub(flatSum, waveSum);
+
+  const innerSum = i16x8.add(v128.load(block, 80), v128.load(block, 48));
+  const innerGap = i16x8.sub(v128.load(block, 80), v128.load(block, 48));
+  const outerSum = i16x8.add(v128.load(block, 16), v128.load(block, 112));
+  const outerGap = i16x8.sub(v128.load(block, 16), v128.load(block, 112));
+  const outerWide = i16x8.add(outerGap, inline.always(times(outerGap, 0.847759065)));
+  const innerWide = i16x8.add(innerGap, inline.always(times(innerGap, 0.847759065)));
+  const odd0 = i16x8.add(outerSum, innerSum);
+  const odd1 = i16x8.sub(i16x8.sub(outerWide, inline.always(times(innerGap, 0.765366865))), odd0);
+  const odd2 = i16x8.sub(inline.always(timesRoot2(i16x8.sub(outerSum, innerSum))), odd1);
+  const odd3 = i16x8.sub(i16x8.add(innerWide, inline.always(times(outerGap, 0.765366865))), odd2);
+
+  v128.store(block, i16x8.add(even0, odd0), 0);
+  v128.store(block, i16x8.add(even1, odd1), 16);
+  v128.store(block, i16x8.add(even2, odd2), 32);
+  v128.store(block, i16x8.add(even3, odd3), 48);
+  v128.store(block, i16x8.sub(even3, odd3), 64);
+  v128.store(block, i16x8.sub(even2, odd2), 80);
+  v128.store(block, i16x8.sub(even1, odd1), 96);
+  v128.store(block, i16x8.sub(even0, odd0), 112);
+}
+
+/** The way back, from coefficients that are transposed and scaled, to eight times the samples. */
+export function restore(block: usize): void {
+  restoreColumns(block);
+  transpose(block);
+  restoreColumns(block);
 }

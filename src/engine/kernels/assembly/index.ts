@@ -1,5 +1,6 @@
 export { inflate } from './inflate';
-export { encodeScan } from './jpeg';
+export { decodeUnits, startScan } from './jpegRead';
+export { encodeScan } from './jpegWrite';
 export { decodeLzw } from './lzw';
 export { coverage, halve, placeQuarter, warp } from './resample';
 export { toPalette } from './palette';

@@ -15,7 +15,7 @@ export interface Block {
   glance: boolean;
 }
 
-/** Yields a block's rows, one after another, in pieces of any length. */
+/** Yields a block's rows in pieces of any length. A piece lasts until the decoder next runs. */
 export type Decode = (block: Block) => AsyncGenerator<Uint8Array>;
 
 export interface Decoder {
@@ -24,9 +24,7 @@ export interface Decoder {
   bands?: number;
 }
 
-export type Modules = Record<'kernels' | 'jpeg', WebAssembly.Module>;
-
-export type OpenDecoder = (image: TiffImage, modules: Modules) => Promise<Decoder>;
+export type OpenDecoder = (image: TiffImage, kernels: WebAssembly.Module) => Promise<Decoder>;
 
 export async function* piecesOf(block: Block): AsyncGenerator<Bytes> {
   for (let piece: Bytes | null = block.head; piece; piece = await block.more()) yield piece;

@@ -21,7 +21,7 @@ async function* inflateGradually(block: Block): AsyncGenerator<Uint8Array> {
   }
 }
 
-export const openDeflate: OpenDecoder = async (image, { kernels }) => {
+export const openDeflate: OpenDecoder = async (image, kernels) => {
   const room = image.blockRows * blockRowBytes(image);
   const areaBytes = KERNEL_BYTES + OVERRUN_BYTES;
   const { run, areas } = await createKernels(kernels, { input: areaBytes, output: areaBytes });
@@ -30,7 +30,7 @@ export const openDeflate: OpenDecoder = async (image, { kernels }) => {
     async *decode(block) {
       if (!block.complete || room > KERNEL_BYTES) return yield* inflateGradually(block);
       input.set(block.head);
-      yield output.slice(
+      yield output.subarray(
         0,
         run.inflate(input.byteOffset, block.head.length, output.byteOffset, room),
       );

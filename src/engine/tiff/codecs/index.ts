@@ -1,5 +1,5 @@
 import { unsupported } from '../errors';
-import { bandsInBlock, COMPRESSION, type TiffImage } from '../image';
+import { COMPRESSION, type TiffImage } from '../image';
 import { openWebp } from './browser';
 import { piecesOf, type OpenDecoder } from './codec';
 import { openDeflate } from './deflate';
@@ -47,11 +47,7 @@ const OTHERS: Record<number, string> = {
 
 export function codecOf(image: TiffImage): Codec {
   const { compression, bits } = image;
-  if (compression === COMPRESSION.jpeg) {
-    if (bits !== 8) throw unsupported(`${bits}-bit JPEG compression`);
-    // Picture decoders would take four bands for printing inks.
-    if (![1, 3].includes(bandsInBlock(image))) return fromLibrary;
-  }
+  if (compression === COMPRESSION.jpeg && bits !== 8) throw unsupported(`${bits}-bit JPEG`);
   const codec = CODECS[compression];
   if (!codec) throw unsupported(`${OTHERS[compression] ?? `type ${compression}`} compression`);
   return codec;

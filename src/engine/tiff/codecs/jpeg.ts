@@ -1,54 +1,90 @@
-import decode, { init } from '@jsquash/jpeg/decode';
-
 import { joinBytes } from '@engine/bytes';
-import type { Bytes } from '@engine/job';
+import { ZIGZAG } from '@engine/kernels/coefficients';
+import { createKernels, wordsOf } from '@engine/kernels/kernels';
 
-import { bandsInBlock, PHOTOMETRIC } from '../image';
+import { PHOTOMETRIC } from '../image';
 import { pictureDecoder } from './browser';
 import { allOf, type OpenDecoder } from './codec';
+import { readHeaders, startOf, STATE_BYTES, unescaped } from './jpegScan';
 
-const START_OF_IMAGE = [0xff, 0xd8];
-/** Adobe's segment, whose last byte says whether three bands are YCbCr or plain RGB. */
-const ADOBE = [0xff, 0xee, 0, 14, ...new TextEncoder().encode('Adobe'), 0, 100, 0, 0, 0, 0];
-const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+const UNIT_PX = 16;
+const PIECE_ROWS = 64;
+/** Four samples of 26 bits each. */
+const WORST_BYTES_A_PIXEL = 13;
 
-/** The browser is slow to start on each block, but needs half the memory for a huge one. */
-const BROWSER_PIXELS = 4e6;
+/** A baseline JPEG goes through the kernel, a few rows at a time; any other goes to the browser. */
+export const openJpeg: OpenDecoder = async (image, kernels) => {
+  const { blockWidth, jpegTables } = image;
+  const piecePixels = (blockWidth + UNIT_PX) * PIECE_ROWS;
+  const { run, areas } = await createKernels(kernels, {
+    input: piecePixels * WORST_BYTES_A_PIXEL,
+    state: STATE_BYTES,
+    zigzag: ZIGZAG.length,
+    output: piecePixels * 4,
+  });
+  const { input, state, zigzag, output } = areas;
+  const shared = readHeaders(jpegTables);
+  const rowBytes = blockWidth * 4;
+  let inBrowser: ReturnType<typeof pictureDecoder> | undefined;
+  zigzag.set(ZIGZAG);
 
-async function mozjpegDecoder(module: WebAssembly.Module) {
-  await init({ module });
-  return async function* (file: Bytes): AsyncGenerator<Uint8Array> {
-    yield new Uint8Array((await decode(file.buffer)).data.buffer);
-  };
-}
-
-/** Makes a JPEG claim to be one row high, so that its first bytes are enough. */
-function shortenToOneRow(jpeg: Bytes): Bytes {
-  for (let at = 2; jpeg[at] === 0xff; at += 2 + jpeg[at + 2]! * 256 + jpeg[at + 3]!) {
-    if (!FRAME_MARKERS.includes(jpeg[at + 1]!)) continue;
-    jpeg.set([0, 1], at + 5);
-    break;
+  /** Decodes `rows` into the output, and returns how many bytes that used up; null if it fails. */
+  function decodeRows(
+    scan: NonNullable<ReturnType<typeof startOf>>,
+    data: Uint8Array,
+    rows: number,
+  ) {
+    const units = Math.ceil(blockWidth / scan.unitWidth);
+    const stride = units * scan.unitWidth * 4;
+    const given = data.subarray(0, input.length);
+    input.set(given);
+    state.set(scan.state);
+    run.startScan(state.byteOffset);
+    for (let top = 0; top < rows; top += scan.unitRows) {
+      const out = output.byteOffset + top * stride;
+      if (
+        !run.decodeUnits(
+          input.byteOffset,
+          given.length,
+          state.byteOffset,
+          zigzag.byteOffset,
+          out,
+          units,
+        )
+      )
+        return null;
+    }
+    for (let row = 1; row < rows && stride > rowBytes; row++) {
+      output.copyWithin(row * rowBytes, row * stride, row * stride + rowBytes);
+    }
+    const [bit = 0] = wordsOf(state);
+    wordsOf(state)[0] = bit & 7;
+    scan.state.set(state.subarray(0, scan.state.length));
+    return bit >> 3;
   }
-  return jpeg;
-}
 
-export const openJpeg: OpenDecoder = async (image, modules) => {
-  const decodePicture =
-    image.blockWidth * image.blockRows > BROWSER_PIXELS
-      ? pictureDecoder(image)
-      : await mozjpegDecoder(modules.jpeg);
-  const inColour = bandsInBlock(image) === 3;
-  const opening = Uint8Array.from([
-    ...START_OF_IMAGE,
-    ...(inColour ? [...ADOBE, Number(image.photometric === PHOTOMETRIC.yCbCr)] : []),
-    ...image.jpegTables.subarray(2, -2),
-  ]);
-  const closing = Uint8Array.of(0xff, 0xd9);
   return {
     bands: 4,
     async *decode(block) {
-      const jpeg = block.glance ? shortenToOneRow(block.head) : await allOf(block);
-      yield* decodePicture(joinBytes([opening, jpeg.subarray(2), closing]));
+      const jpeg = block.glance || block.complete ? block.head : await allOf(block);
+      const headers = readHeaders(jpeg, shared);
+      const scan = startOf(headers, image.photometric === PHOTOMETRIC.yCbCr);
+      if (!scan) {
+        const whole = block.glance ? await allOf(block) : jpeg;
+        inBrowser ??= pictureDecoder(image);
+        return yield* inBrowser(
+          joinBytes([whole.subarray(0, 2), jpegTables.subarray(2, -2), whole.subarray(2)]),
+        );
+      }
+      let data = unescaped(headers.data);
+      for (let top = 0; top < block.rows; top += PIECE_ROWS) {
+        const rows = block.glance ? 1 : Math.min(PIECE_ROWS, block.rows - top);
+        const used = decodeRows(scan, data, rows);
+        // Where a glance runs out of bytes, the neighbouring block's pixels fill the rest.
+        if (used === null && !block.glance) return;
+        data = data.subarray(used ?? 0);
+        yield output.subarray(0, rows * rowBytes);
+      }
     },
   };
 };

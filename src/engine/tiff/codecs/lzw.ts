@@ -8,7 +8,7 @@ const INPUT_BYTES = 256 * 1024;
 /** The most that the codes between two clear codes can stand for, and a last string. */
 const RUN_BYTES = 12 << 20;
 
-export const openLzw: OpenDecoder = async (image, { kernels }) => {
+export const openLzw: OpenDecoder = async (image, kernels) => {
   const { run, areas } = await createKernels(kernels, {
     input: INPUT_BYTES,
     output: RUN_BYTES + PIECE_BYTES,
@@ -37,7 +37,7 @@ export const openLzw: OpenDecoder = async (image, { kernels }) => {
         );
         const [written = 0, clearBit = 0, beforeClear = 0, ended] = result;
         const starved = written < wanted && given.length === rest.length;
-        yield output.slice(repeated, written);
+        yield output.subarray(repeated, written);
         if (ended) return;
         [rest, bit, repeated] = [rest.subarray(clearBit >> 3), clearBit & 7, written - beforeClear];
         if (!starved) continue;
