@@ -1,6 +1,8 @@
 import { mkdir, readFile, rename, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { buildPage } from '../engine/buildPage';
+
 const ROOT = path.join(__dirname, '../..');
 const INPUT_LIST = path.join(ROOT, '.cache/engine/inputs.json');
 
@@ -15,7 +17,7 @@ async function isFresh(page: string): Promise<boolean> {
 export async function build(out: string): Promise<void> {
   const page = path.join(out, 'engine.html');
   if (await isFresh(page).catch(() => false)) return;
-  const { html, inputs } = await (await import('../engine/buildPage')).buildPage(ROOT);
+  const { html, inputs } = await buildPage(ROOT);
   for (const [file, content] of [
     [page, html],
     [INPUT_LIST, JSON.stringify(inputs)],

@@ -8,12 +8,10 @@ import { SNIFF_BYTES, sniffMapFormat } from '@core/files/sniff';
 
 import { diskFiles } from '../engine/diskFiles';
 import { nodeEngine } from '../engine/nodeEngine';
+import { givenPath } from '../givenPath';
 import type { Inspection } from './inspection';
 
 type Options = Omit<Inspection, 'file' | 'engine' | 'files'>;
-
-// npm runs scripts from the project's root, and tells where it was called.
-const absolute = (given: string) => path.resolve(process.env.INIT_CWD ?? '', given);
 
 /** Each kind of file loads only its own modules, so that the command starts quickly. */
 async function inspect(file: string, options: Options): Promise<object> {
@@ -40,9 +38,9 @@ async function inspect(file: string, options: Options): Promise<object> {
 program
   .name('npm run -s inspect --')
   .description('Prints, as JSON, what Backsight makes of a file.')
-  .argument('<file>', 'a map, a vector file or a .nmea log', absolute)
-  .requiredOption('--out <folder>', 'where tiles, features and exports are written', absolute)
-  .option('--at <points.json>', 'locate these [u, v] fractions of a map', absolute)
+  .argument('<file>', 'a map, a vector file or a .nmea log', givenPath)
+  .requiredOption('--out <folder>', 'where tiles, features and exports are written', givenPath)
+  .option('--at <points.json>', 'locate these [u, v] fractions of a map', givenPath)
   .option('--crs <code>', 'the answer to needs-crs, such as EPSG:26717')
   .option('--password <text>', 'the password of a PDF')
   .option('--frame <key>', 'another page or inset of a PDF')

@@ -4,6 +4,17 @@ const OPAQUE = 0xff000000;
 
 /** Undoes the horizontal predictor on bytes with `step` of them to a pixel. */
 export function accumulate(row: usize, length: i32, step: i32): void {
+  if (step === 3 || step === 4) {
+    // A pixel at a time. With three bands, the fourth byte is stored again as it was.
+    const own = i32x4.splat(step === 3 ? 0xffffff : -1);
+    let sum = v128.load32_zero(row);
+    for (const end = row + length; row < end; row += step) {
+      const next = v128.load32_zero(row + step);
+      v128.store32_lane(row, sum, 0);
+      sum = i8x16.add(v128.and(sum, own), next);
+    }
+    return;
+  }
   for (let band = 0; band < step; band++) {
     let sum = 0;
     for (let at = row + band; at < row + length; at += step) store<u8>(at, (sum += load<u8>(at)));
