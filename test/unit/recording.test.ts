@@ -1,5 +1,5 @@
 import { placeAt } from '../fixtures/tracks/walks';
-import { holdTheClock, launchWalker } from '../support/walker';
+import { holdTheClock, launchWalker, settle } from '../support/walker';
 
 holdTheClock();
 
@@ -91,6 +91,17 @@ test('on a full disk it says so once, and writes what it held when there is room
   await expect(app.recorder.finish()).rejects.toThrow('full');
   keyValue.beforeWrite = () => {};
   expect(await finished(app)).toMatchObject({ lengths: [401] });
+});
+
+test('it goes on, in a new segment, when the clock is set back', async () => {
+  const app = await recording();
+  await app.walk(0, 50);
+  jest.setSystemTime(Date.now() - 3_600_000);
+  for (let metres = 51; metres <= 100; metres++) {
+    app.platform.sendFix(app.fixesAlong(metres, metres)[0]);
+    await settle();
+  }
+  expect(await finished(app)).toMatchObject({ distanceM: 99, lengths: [51, 50] });
 });
 
 test('a track with no points is not kept', async () => {

@@ -62,12 +62,6 @@ export async function openRecorder(
     return head;
   }
 
-  function openSegment(from: number, { until = Infinity, joined = false } = {}): Segment {
-    const last = toRuns(current().tail).flat().at(-1);
-    const begun = joined && last !== undefined;
-    return (segment = { filter: createSegmentFilter(last, joined), from, until, begun });
-  }
-
   function clock(state = current().track.state): void {
     const { track } = current();
     const updatedAt = Date.now();
@@ -111,6 +105,11 @@ export async function openRecorder(
   async function take(fixes: readonly Fix[]): Promise<void> {
     if (!head || !segment) return;
     const { pointCount, state, updatedAt } = head.track;
+    // The phone's clock was set back, after which every new fix would look like a repeat.
+    if (state === 'recording' && Date.now() < updatedAt - LATENCY_MS) {
+      halt();
+      return carryOn();
+    }
     feed(segment, fixes);
     const due = state === 'recording' && Date.now() - updatedAt >= HEARTBEAT_MS;
     if (!due && head.track.pointCount === pointCount) return;
@@ -122,7 +121,9 @@ export async function openRecorder(
   function carryOn(): Promise<void> {
     const { fix } = position.getState();
     clock('recording');
-    feed(openSegment(Date.now() - LATENCY_MS), fix ? [fix] : []);
+    const from = Date.now() - LATENCY_MS;
+    segment = { filter: createSegmentFilter(), from, until: Infinity, begun: false };
+    feed(segment, fix ? [fix] : []);
     store.setState({ interrupted: false });
     return write();
   }
@@ -141,17 +142,19 @@ export async function openRecorder(
   }
 
   if (head?.track.state === 'recording') {
-    const from = head.track.updatedAt - LATENCY_MS;
     // A user who opens the app may be far away by now. The system relaunches it unseen, to go on.
-    if (position.isOnScreen()) {
-      openSegment(from, { until: Date.now() - LATENCY_MS });
-      head = { ...head, track: { ...head.track, state: 'paused' } };
-      store.setState({ interrupted: true });
-    } else {
-      const joined = Date.now() - from < 2 * HEARTBEAT_MS;
-      openSegment(from, { joined });
-      if (!joined) head = { ...head, track: { ...head.track, updatedAt: Date.now() } };
-    }
+    const interrupted = position.isOnScreen();
+    const [from, last] = [head.track.updatedAt - LATENCY_MS, toRuns(head.tail).flat().at(-1)];
+    const joined = !interrupted && Date.now() - from < 2 * HEARTBEAT_MS;
+    segment = {
+      from,
+      until: interrupted ? Date.now() - LATENCY_MS : Infinity,
+      filter: createSegmentFilter(last, joined),
+      begun: joined && last !== undefined,
+    };
+    if (interrupted) head = { ...head, track: { ...head.track, state: 'paused' } };
+    else if (!joined) head = { ...head, track: { ...head.track, updatedAt: Date.now() } };
+    store.setState({ interrupted });
   }
   store.setState({ track: head?.track ?? null });
   position.onFixes((fixes) => head && inTurn(() => take(fixes)));
