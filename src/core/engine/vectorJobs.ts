@@ -19,7 +19,7 @@ export interface ReadInput {
   columns?: CsvColumns;
 }
 
-export type FoundPhoto = Pick<NewPhoto, 'format' | 'width' | 'height'> & { file: number };
+export type FoundPhoto = Omit<NewPhoto, 'takenAt'> & { file: number; takenAt?: number };
 export type FoundFeature = Omit<NewFeature, 'photos'> & { photos?: FoundPhoto[] };
 
 /** Features belong to the last layer, and points to the last track. */

@@ -59,7 +59,7 @@ function factsOf(feature: ExportFeature, { layer, units, formatPosition }: Repor
     ],
     ['Accuracy', averagedFixes ? `${accuracy}, mean of ${averagedFixes} fixes` : accuracy],
     ['Source', [positionSource, fixQuality && qualityName(fixQuality)].filter(Boolean).join(', ')],
-    ['Recorded', formatTime(feature.createdAt)],
+    ['Created', formatTime(feature.createdAt)],
   ];
 }
 

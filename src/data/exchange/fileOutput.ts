@@ -1,8 +1,9 @@
-import { buf as crc32 } from 'crc-32';
-import { deflateSync, strToU8, Zip, ZipDeflate, type ZipInputFile } from 'fflate';
+import { strToU8 } from 'fflate';
 
 import type { Output } from '@core/exchange/write/bundle';
 import type { FileStore } from '@platform/files';
+
+import { type Push, zipWriter } from './zipWriter';
 
 /** Deflating more at once would hold up the screen. */
 const FLUSH_SIZE = 32_000;
@@ -32,11 +33,8 @@ export function fileOutput(files: FileStore, path: string, options: Options) {
   let raw: Uint8Array[] = [];
   let waiting = 0;
   const ready: Uint8Array[] = [];
-  const zip = new Zip((error, piece) => {
-    if (error) throw error;
-    ready.push(piece);
-  });
-  let entry: ZipDeflate | undefined;
+  const zip = zipWriter((bytes) => ready.push(bytes));
+  let entry: Push | undefined;
 
   function encodeText(): void {
     if (text) raw.push(strToU8(text));
@@ -50,7 +48,7 @@ export function fileOutput(files: FileStore, path: string, options: Options) {
 
   async function flush(endsFile: boolean): Promise<void> {
     encodeText();
-    if (zipped) entry?.push(joinBytes(raw), endsFile);
+    if (zipped) entry?.(joinBytes(raw), endsFile);
     else ready.push(...raw);
     if (endsFile) entry = undefined;
     [raw, waiting] = [[], 0];
@@ -59,9 +57,9 @@ export function fileOutput(files: FileStore, path: string, options: Options) {
 
   const output: Output = {
     warn,
-    async file(name) {
+    async file(name, { compress = true } = {}) {
       await flush(true);
-      if (zipped) zip.add((entry = new ZipDeflate(name, { level: 1 })));
+      if (zipped) entry = zip.add(name, compress);
     },
     write(piece) {
       waiting += piece.length;
@@ -88,11 +86,7 @@ export function fileOutput(files: FileStore, path: string, options: Options) {
       const size = await files.size(from);
       if (size === null) return false;
       await flush(true);
-      const bytes = await files.read(from, 0, size);
-      // Deflate that does not compress, because Java cannot stream a stored entry of unstated size.
-      const file: ZipInputFile = { filename: name, size, crc: crc32(bytes), compression: 8 };
-      zip.add(file);
-      file.ondata?.(null, deflateSync(bytes, { level: 0 }), true);
+      zip.add(name, false)(await files.read(from, 0, size), true);
       await store();
       return true;
     },

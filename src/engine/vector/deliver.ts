@@ -1,11 +1,10 @@
-import { imageDimensionsFromData } from 'image-dimensions';
-
 import type { FoundFeature, FoundPhoto, ReadEvent, VectorJobs } from '@core/engine/vectorJobs';
 import { requireWithin } from '@core/exchange/limits';
 import { eachPosition } from '@core/exchange/parts';
 import type { JobContext } from '@engine/job';
 
 import type { Harvest, Row } from './harvest';
+import { describePicture } from './picture';
 import type { FoundLayer } from './toLayers';
 
 /** About as much JSON as a phone parses between two frames. */
@@ -46,16 +45,15 @@ export async function deliver(
       const bytes = await source.read();
       requireWithin('photos', ++photoCount);
       requireWithin('unpackedMb', (photoBytes += bytes.length) / 1e6);
-      const image = imageDimensionsFromData(bytes);
-      if (image?.type !== 'jpeg' && image?.type !== 'png') {
+      const picture = describePicture(bytes);
+      if (!picture) {
         harvest.leaveOut(source.name, 'Pictures that are not JPEG or PNG');
         continue;
       }
       const file = await create(`photos/${photoCount}`);
       await file.append(bytes);
       await file.close();
-      const format = image.type === 'png' ? 'png' : 'jpg';
-      photos.push({ file: photoCount, format, width: image.width, height: image.height });
+      photos.push({ ...picture, file: photoCount });
     }
     return photos;
   }

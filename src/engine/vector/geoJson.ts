@@ -4,7 +4,7 @@ import { UserError } from '@core/errors';
 import { damaged, requireWithin } from '@core/exchange/limits';
 import { eachPosition, noParts, type Parts, partsOf, pointParts } from '@core/exchange/parts';
 
-import { type Cell, type Reading, toCell } from './harvest';
+import { type Cell, inColour, type Reading, toCell } from './harvest';
 import { place } from './place';
 
 /** The members by which files from before RFC 7946 name their layer and coordinate system. */
@@ -14,7 +14,7 @@ interface Named {
 }
 
 const GEOMETRY_TYPE = /^(Multi)?(Point|LineString|Polygon)$/;
-const TEXT = { type: 'text' } as const;
+const LISTED = { listed: true };
 
 function collect(value: unknown, parts: Parts, depth: number): Parts {
   requireWithin('nesting', depth);
@@ -78,8 +78,10 @@ export async function readGeoJson(text: string, reading: Reading): Promise<void>
     const cells: Cell[] = [];
     for (const key in values) {
       const cell = toCell(values[key]);
-      if (cell !== undefined)
-        cells[table.column(key, typeof cell === 'string' ? TEXT : undefined)] = cell;
+      if (values[key] === undefined) continue;
+      const column = table.column(key, LISTED);
+      cells[column] = cell;
+      if (typeof cell === 'string') table.columns[column]!.type = 'text';
     }
     const color = [values['marker-color'], values.fill, values.stroke].find(
       (each) => typeof each === 'string' && /^#[\da-f]{6}$/i.test(each),
@@ -88,7 +90,7 @@ export async function readGeoJson(text: string, reading: Reading): Promise<void>
       number: table.rows.length + 1,
       parts: partsOfJson(geometry),
       cells,
-      look: color ? { color } : undefined,
+      looks: inColour(color),
     });
   }
   const { name: urn, code, urn: olderUrn, href } = crs?.properties ?? {};

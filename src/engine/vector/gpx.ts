@@ -1,9 +1,9 @@
 import { noParts, pointParts, positionOf } from '@core/exchange/parts';
 import type { TrackPoint } from '@core/model/track';
 
-import { labelOf, type Reading, type Row, type Table, TRACK_READINGS } from './harvest';
+import { inColour, labelOf, type Reading, type Row, type Table, TRACK_READINGS } from './harvest';
 import { toNumber, toTime } from './text';
-import { childText, descendants, openXml, type XmlElement } from './xml';
+import { child, childText, descendants, openXml, type XmlElement } from './xml';
 
 const GPX = { recordTags: ['wpt', 'trkpt', 'rtept'], rawTags: [] };
 
@@ -75,6 +75,8 @@ export function readGpx(text: string, reading: Reading): void {
   const { top, eachChild } = openXml(text, GPX, reading.progress);
   const waypoints = harvest.addTable(reading.name, 'Waypoint');
   const routes = harvest.addTable(`${reading.name} (routes)`, 'Route');
+  const [gpx] = top.children;
+  const title = childText(child(gpx, 'metadata') ?? gpx, 'name') || reading.name;
   let trackCount = 0;
 
   function addRow(table: Table, element: XmlElement, parts: Row['parts'], time?: number): Row {
@@ -82,8 +84,7 @@ export function readGpx(text: string, reading: Reading): void {
     const [name, note] = [childText(element, 'name'), childText(element, 'desc')];
     const row: Row = { number: table.rows.length + 1, parts, cells: [], name, note, time };
     values.forEach((value, key) => (row.cells[table.column(key)] = value));
-    const color = colourOf(values);
-    if (color) row.look = { color };
+    row.looks = inColour(colourOf(values));
     const links = values.get('link')?.split('\n');
     if (links) row.photos = links.flatMap((link) => reading.beside(link) ?? []);
     harvest.addRow(table, row);
@@ -120,7 +121,7 @@ export function readGpx(text: string, reading: Reading): void {
     if (lostMore) harvest.leaveOut(label, TRACK_READINGS);
     const values = valuesOf(track);
     const details = {
-      name: name || (trackCount > 1 ? `${reading.name} ${trackCount}` : reading.name),
+      name: name || (trackCount > 1 ? `${title} ${trackCount}` : title),
       note: childText(track, 'desc'),
       attributes: Object.fromEntries(values),
       colour: colourOf(values) ?? null,

@@ -3,7 +3,7 @@ import { requireWithin } from '@core/exchange/limits';
 import type { Parts } from '@core/exchange/parts';
 import type { ZipEntry } from '@core/exchange/zipReader';
 import type { AttributeValue } from '@core/model/feature';
-import type { Field, LayerSymbol } from '@core/model/layer';
+import type { Field, GeometryType, LayerSymbol } from '@core/model/layer';
 import type { NewTrack, TrackPoint } from '@core/model/track';
 
 export type Cell = AttributeValue | undefined;
@@ -18,12 +18,19 @@ export interface Row {
   name?: string;
   note?: string;
   time?: number;
-  look?: Look;
+  looks?: Partial<Record<GeometryType, Look>>;
   photos?: Pick<ZipEntry, 'name' | 'read'>[];
 }
 
 /** `type` and `options` are what the file declares, if anything. */
-export type Column = Pick<Field, 'key'> & Partial<Field>;
+export interface Column extends Partial<Field> {
+  key: string;
+  /** It becomes a field even if it is empty, since it may be there to be filled in. */
+  listed?: boolean;
+}
+
+export const inColour = (color: string | undefined): Row['looks'] =>
+  color ? { point: { color }, line: { color }, polygon: { color } } : undefined;
 
 export class Table {
   readonly columns: Column[] = [];
@@ -37,11 +44,11 @@ export class Table {
   ) {}
 
   /** The index of the column with this key, which is added if it is new. */
-  column(key: string, declared?: Partial<Field>): number {
+  column(key: string, declared?: Partial<Column>): number {
     return this.indexes.get(key) ?? this.addColumn(key, declared);
   }
 
-  addColumn(key: string, declared?: Partial<Field>): number {
+  addColumn(key: string, declared?: Partial<Column>): number {
     requireWithin('fields', this.columns.length + 1);
     this.indexes.set(key, this.columns.length);
     return this.columns.push({ ...declared, key }) - 1;

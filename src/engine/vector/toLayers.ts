@@ -17,10 +17,10 @@ export interface FoundLayer {
 
 const KIND_NAMES = { point: 'points', line: 'lines', polygon: 'areas' };
 
-function commonest(rows: Row[], aspect: keyof Look): Look {
+function commonest(looks: (Look | undefined)[], aspect: keyof Look): Look {
   const counts = new Map<string | undefined, number>();
   let best: string | undefined;
-  for (const { look } of rows) {
+  for (const look of looks) {
     const count = (counts.get(look?.[aspect]) ?? 0) + 1;
     counts.set(look?.[aspect], count);
     if (count > (counts.get(best) ?? 0)) best = look?.[aspect];
@@ -41,10 +41,12 @@ function toLayer(table: Table, base: NewLayer, rows: Row[], geometries: Geometry
   const schema = roles.flatMap((role) => role?.field ?? []);
   const named = roles.some((role) => role?.member === 'name') || rows.some(({ name }) => name);
   const nameKey = named ? undefined : namingKey(schema);
-  const symbol = { ...commonest(rows, 'color'), ...commonest(rows, 'shape') };
+  const looks = rows.map((row) => row.looks?.[base.geometryType]);
+  const symbol = { ...commonest(looks, 'color'), ...commonest(looks, 'shape') };
 
   function featureAt(index: number): FoundFeature {
-    const { cells, name, note, time, look } = rows[index]!;
+    const { cells, name, note, time } = rows[index]!;
+    const look = looks[index];
     const attributes: Record<string, AttributeValue> = {};
     const feature: FoundFeature = { geometry: geometries[index]!, attributes };
     if (name) feature.name = name;

@@ -12,7 +12,16 @@ export type Role = { convert(value: AttributeValue): AttributeValue } & (
   | { field?: undefined; member: 'name' | 'note' | (typeof RECORDED)[number]['member'] }
 );
 
-const isoOf = (value: AttributeValue) => new Date(value).toJSON() as string | null;
+const DAY = String.raw`^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])`;
+const DATE = new RegExp(`${DAY}$`);
+const TIME = new RegExp(String.raw`${DAY}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$`);
+
+/** Asking a Date is slow, and needed only for the days that some months lack. */
+function spelledAs(pattern: RegExp, value: AttributeValue): boolean {
+  if (typeof value !== 'string' || !pattern.test(value)) return false;
+  const day = Number(value.slice(8, 10));
+  return day <= 28 || new Date(value).getUTCDate() === day;
+}
 
 /** Each test passes only text that the typed value spells in just the same way. */
 const KINDS = {
@@ -24,12 +33,11 @@ const KINDS = {
   },
   date: {
     convert: String,
-    fits: (value: AttributeValue) =>
-      /^\d{4}-\d\d-\d\d$/.test(`${value}`) && isoOf(value)?.slice(0, 10) === value,
+    fits: (value: AttributeValue) => spelledAs(DATE, value),
   },
   time: {
     convert: (value: AttributeValue) => Date.parse(`${value}`),
-    fits: (value: AttributeValue) => isoOf(value) === value,
+    fits: (value: AttributeValue) => spelledAs(TIME, value),
   },
 };
 
@@ -63,7 +71,7 @@ function fieldOf({ key, type: declared, options }: Column, values: AttributeValu
   return { field: { key, type }, convert: KINDS[type].convert };
 }
 
-/** A column that the file does not declare and these rows do not use has no role. */
+/** A column that the file does not list and these rows do not use has no role. */
 export function typeColumns(columns: Column[], rows: Row[]): (Role | undefined)[] {
   const values = columns.map((): AttributeValue[] => []);
   for (const { cells } of rows)
@@ -88,7 +96,7 @@ export function typeColumns(columns: Column[], rows: Row[]): (Role | undefined)[
     const recorded = RECORDED.find(({ key }) => key === column.key);
     if (recorded && used.every(KINDS[recorded.type].fits))
       return { member: recorded.member, convert: KINDS[recorded.type].convert };
-    if (!used.length && !column.type) return undefined;
+    if (!used.length && !column.listed) return undefined;
     return fieldOf({ ...column, key: unique(column.key.trim() || `Column ${index + 1}`) }, used);
   });
 }

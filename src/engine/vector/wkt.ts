@@ -20,13 +20,11 @@ export function readWkt(text: string): Parts | null {
   const toPosition = (numbers: string): Position =>
     numbers
       .trim()
-      .split(/\s+/, measured ? 2 : 3)
+      .split(' ', measured ? 2 : 3)
       .map(Number);
+  const plain = text.toUpperCase().replace(/^SRID=\d+;|\s\s+|[^\S ]/g, ' ');
 
-  for (const [token] of text
-    .toUpperCase()
-    .replace(/^SRID=\d+;/, '')
-    .matchAll(TOKEN)) {
+  for (const token of plain.match(TOKEN) ?? []) {
     if (token === '(') {
       depth++;
       opened++;

@@ -27,7 +27,7 @@ const OPTIONS: X2jOptions = {
   preserveOrder: true,
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  removeNSPrefix: true,
+
   ignoreDeclaration: true,
   ignorePiTags: true,
   parseTagValue: false,
@@ -50,18 +50,21 @@ function rawText(raw: string): string {
     .join('');
 }
 
-function toElement(spelling: string, node: Parsed, rawTags: string[]): XmlElement {
+const localName = (name: string) => name.slice(name.indexOf(':') + 1);
+
+function toElement(name: string, node: Parsed, rawTags: string[]): XmlElement {
   const children: XmlElement[] = [];
   let text = '';
-  for (const inner of node[spelling] as Parsed[]) {
+  for (const inner of node[name] as Parsed[]) {
     for (const key in inner) {
-      if (key === '#text') text += (rawTags.includes(spelling) ? rawText : decode)(inner[key]!);
+      if (key === '#text') text += (rawTags.includes(name) ? rawText : decode)(inner[key]!);
       else if (key === '#cdata') text += (inner[key] as Parsed[])[0]?.['#text'] ?? '';
       else if (key !== ':@') children.push(toElement(key, inner, rawTags));
     }
   }
   const attributes = node[':@'];
-  for (const key in attributes) attributes[key] = decode(attributes[key]!);
+  for (const key in attributes) attributes[localName(key)] = decode(attributes[key]!);
+  const spelling = localName(name);
   const tag = spelling.toLowerCase();
   return { tag, spelling, attributes: attributes ?? NO_ATTRIBUTES, children, text: text.trim() };
 }
@@ -106,7 +109,12 @@ interface XmlKind {
 
 /** A document whose records are parsed a batch at a time, as `eachChild` comes to them. */
 export function openXml(xml: string, kind: XmlKind, progress: (fraction: number) => void) {
-  const parser = new XMLParser({ ...OPTIONS, stopNodes: kind.rawTags.map((tag) => `..${tag}`) });
+  const parser = new XMLParser({
+    ...OPTIONS,
+    // The parser is slow at this, and needs it only to know raw tags that have a prefix.
+    removeNSPrefix: rootName(xml).includes(':'),
+    stopNodes: kind.rawTags.map((tag) => `..${tag}`),
+  });
   const { outline, batches } = cutBatches(xml, kind.recordTags);
 
   function parse(text: string): XmlElement {
@@ -137,12 +145,14 @@ export function openXml(xml: string, kind: XmlKind, progress: (fraction: number)
   };
 }
 
-export function rootTag(xml: string): string {
+function rootName(xml: string): string {
   const head = xml.slice(0, 100_000).replace(/<!--[^]*?(-->|$)/g, '');
-  const tag = /<(?:[\w.-]+:)?(\w+)[\s/>]/.exec(head)?.[1];
-  if (!tag) throw damaged('This file');
-  return tag.toLowerCase();
+  const name = /<([\w.:-]+)[\s/>]/.exec(head)?.[1];
+  if (!name) throw damaged('This file');
+  return name;
 }
+
+export const rootTag = (xml: string): string => localName(rootName(xml)).toLowerCase();
 
 export function child(element: XmlElement | undefined, tag: string): XmlElement | undefined {
   return element?.children.find((each) => each.tag === tag);

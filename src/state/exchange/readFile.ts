@@ -44,7 +44,7 @@ function eventTaker(
         const photos: Photo[] = [];
         for (const { file, ...photo } of found.photos ?? []) {
           const takenAt = found.createdAt ?? Date.now();
-          photos.push(await batch.addPhoto(`${photoFolder}/${file}`, { ...photo, takenAt }));
+          photos.push(await batch.addPhoto(`${photoFolder}/${file}`, { takenAt, ...photo }));
         }
         features.push(Object.assign(found, { photos }));
       }

@@ -22,6 +22,9 @@ import type { TransferControls } from './transfers';
 /** A page is parsed in one go when it is restored. */
 const [PAGE_FEATURES, PAGE_VERTICES] = [500, 10_000];
 
+/** Compressing takes a phone several times as long, and saves little beside the photos. */
+const AS_IS = { compress: false };
+
 async function writeLayer(
   id: string,
   features: readonly Feature[],
@@ -40,7 +43,7 @@ async function writeLayer(
     vertices += vertexCount(feature.geometry);
     if (page.length < PAGE_FEATURES && vertices < PAGE_VERTICES && feature !== features.at(-1))
       continue;
-    await output.file(featurePageName(id, ++pages));
+    await output.file(featurePageName(id, ++pages), AS_IS);
     output.write('{"type":"FeatureCollection","features":[');
     await output.each(page, (each, index) =>
       output.write(`${index ? ',' : ''}\n${JSON.stringify(toArchived(each))}`),
@@ -88,7 +91,7 @@ export async function writeArchive(
     for (const track of allTracks) {
       let pages = 0;
       await tracks.read(track.id, async (points, startsSegment) => {
-        await output.file(trackPageName(track.id, ++pages));
+        await output.file(trackPageName(track.id, ++pages), AS_IS);
         output.write(JSON.stringify({ startsSegment, points }));
         advance(points.length);
       });

@@ -26,7 +26,7 @@ export interface Bundle {
 /** Where a writer puts its text or bytes. */
 export interface Output {
   /** Starts the next file of a zip. An export that is no zip has only one. */
-  file(name: string): Promise<void>;
+  file(name: string, options?: { compress?: boolean }): Promise<void>;
   write(piece: string | Uint8Array): void;
   /**
    * A loop that flushes, lets the screen draw and can be cancelled. Progress is counted in

@@ -17,6 +17,9 @@ export interface Layout {
 /** Title rows are looked for this far down. */
 const HEADER_ROWS = 100;
 
+/** In several languages, the word for longitude is also the word for length. */
+const ALSO_LENGTH = /^(lae?nge|lengte|dlugosc|delka)( [ck]?m)?$/;
+
 const filled = (row: string[]) => row.filter(Boolean).length;
 const isData = (row: string[]) =>
   row.some((cell) => isCoordinate(cell) || isGeometry(cell) || splitPair(cell));
@@ -33,8 +36,11 @@ function byHeaders(rows: string[][]): Layout | undefined {
       const columns = { kind: 'two', x, y, z: heightColumn(words) } as const;
       const layout = { headerRow, firstRow: headerRow + 1, columns, sure: !tied, naming };
       const proves = (row: string[]) => isCoordinate(row[x] ?? '') && isCoordinate(row[y] ?? '');
-      if (rows.slice(headerRow + 1).some(proves)) return layout;
-      if (naming === 'degrees') unproven ??= layout;
+      const data = rows.slice(headerRow + 1).filter(proves);
+      const measures =
+        ALSO_LENGTH.test(words[x]!) && !data.some((row) => /°|[.,]\d{4}/.test(row[x]!));
+      if (data.length && !measures) return layout;
+      if (naming === 'degrees') unproven ??= { ...layout, sure: layout.sure && !measures };
     }
   }
   return unproven;

@@ -8,6 +8,8 @@ import { type Layout, LAYOUT_FINDERS } from './layout';
 /** The comma is last of the real ones, because it may be the decimal mark. */
 const DELIMITERS = ['\t', ';', '|', ',', ' '];
 const SAMPLE_ROWS = 300;
+/** A row that has two numbers side by side before any other delimiter. */
+const SPACED_NUMBERS = /^ *([^\s,;|(]+ +){0,3}-?\d[\d.]{3,} +-?\d[\d.]{3,}( [^\n;|\t]*)?$/gm;
 
 function split(text: string, delimiter: string, preview: number) {
   const spaced = delimiter === ' ' ? text.replace(/[ \t]+/g, ' ').replace(/^ | $/gm, '') : text;
@@ -27,9 +29,9 @@ function delimiterOf(text: string): string {
   // Enough for the first rows, unless they hold outlines.
   const head = text.slice(0, text.indexOf('\n', 100_000) + 1 || undefined);
   const scores = DELIMITERS.map((delimiter) => {
-    const sample = split(head, delimiter, SAMPLE_ROWS);
-    const score = regularRows(sample);
-    if (delimiter === ' ') return score > 0 && !/[(°]/.test(head) ? 0.25 : 0;
+    if (delimiter === ' ') return Math.min(head.match(SPACED_NUMBERS)?.length ?? 0, SAMPLE_ROWS);
+    const score = regularRows(split(head, delimiter, SAMPLE_ROWS));
+
     // Decimal commas are as regular as any delimiter, so another wins with fewer rows.
     return delimiter === ',' ? Math.max(score, 0.2) * 0.6 : score;
   });

@@ -3,7 +3,7 @@ import { type Parts, pointParts } from '@core/exchange/parts';
 import { FORMULA, PHOTO_SEPARATOR, PHOTOS_KEY } from '@core/exchange/recorded';
 import { readNumber } from '@core/units/number';
 
-import { BAD_POSITION, type Cell, NO_POSITION, type Reading, type Row } from '../harvest';
+import { BAD_POSITION, NO_POSITION, type Reading, type Row } from '../harvest';
 
 import { axisReader, isCoordinate, readPlace } from './cells';
 import { wordsOf } from './headers';
@@ -11,7 +11,7 @@ import { wordsOf } from './headers';
 const SHIFTED = 'More cells than the header, so the coordinates may have moved along';
 
 /** Excel's ="007" and an apostrophe before a formula both only say that the cell is text. */
-function toText(cell: string): Cell {
+function toText(cell: string): string | undefined {
   if (cell[0] === "'" && FORMULA.test(cell)) return cell.slice(1);
   return (cell[0] === '=' && /^="([^"]*)"$/.exec(cell)?.[1]) || cell || undefined;
 }
@@ -35,7 +35,11 @@ export function toTable(
   const dropped = [...used, ...repeated.map((key) => keys.indexOf(key))];
   const photosAt = keys.indexOf(PHOTOS_KEY);
   const srids = new Set<number>();
-  for (const key of keys) table.addColumn(key);
+  keys.forEach((key, at) =>
+    table.addColumn(toText(key) ?? '', {
+      listed: !!key && at !== photosAt && !dropped.includes(at),
+    }),
+  );
 
   function placeReader(): (row: string[]) => Parts | null {
     if (columns.kind === 'one') {

@@ -1,6 +1,8 @@
 import type { Database, SqlValue } from 'sql.js';
 
 import { UserError } from '@core/errors';
+import { viewOf } from '@core/exchange/bytes';
+import { damaged } from '@core/exchange/limits';
 import { noParts, type Parts } from '@core/exchange/parts';
 
 import { type Column, type Reading, type Row, toCell } from '../harvest';
@@ -8,6 +10,7 @@ import { place } from '../place';
 import { readWkb } from '../wkb';
 import { openDatabase, quoted } from './sqlite';
 
+const PAGE_SIZE_AT = 16;
 const ENVELOPE_BYTES = [0, 32, 48, 48, 64];
 
 // Views and virtual tables are left out, because they would run the file's own SQL.
@@ -41,7 +44,7 @@ function readTable(database: Database, name: string, geometryKey: string, { harv
         !(primary && key === 'fid') && key.toLowerCase() !== geometryKey.toLowerCase(),
     );
   for (const { key, type } of fields)
-    table.addColumn(key, /BLOB/i.test(type) ? {} : { type: typeOf(type) });
+    table.addColumn(key, /BLOB/i.test(type) ? {} : { type: typeOf(type), listed: true });
 
   const keys = [geometryKey, ...fields.map(({ key }) => key)].map(quoted);
   const statement = database.prepare(`SELECT ${keys.join()} FROM ${quoted(name)}`);
@@ -86,6 +89,8 @@ async function readTables(database: Database, reading: Reading): Promise<void> {
 }
 
 export async function readGeoPackage(bytes: Uint8Array, reading: Reading): Promise<void> {
+  // SQLite takes a last page that is cut short for an empty one.
+  if (bytes.length % viewOf(bytes).getUint16(PAGE_SIZE_AT)) throw damaged('This GeoPackage');
   const database = await openDatabase(bytes);
   await readTables(database, reading).finally(() => database.close());
 }

@@ -20,7 +20,7 @@ export interface Placemark extends Shapes {
 
 /** Children with text that only steer Google Earth's display. */
 const DISPLAY = new Set(['styleurl', 'visibility', 'open', 'balloonvisibility', 'draworder']);
-const AVENZA_PHOTOS = 'pdfmaps_photos';
+export const AVENZA_PHOTOS = 'pdfmaps_photos';
 
 function addValues(element: XmlElement, placemark: Placemark): void {
   const { tag, attributes, children, spelling } = element;
@@ -44,7 +44,7 @@ function addDescription(description: string, placemark: Placemark): void {
   const ownNote = values.get(KML_NOTE_KEY);
   values.delete(KML_NOTE_KEY);
   placemark.note = ownNote ?? description;
-  if (!isHtml(description)) return;
+  if (ownNote === undefined ? !isHtml(description) : !description.includes('<img')) return;
   const { text, images, pairs } = readBalloon(description);
   placemark.images.push(...images);
   if (ownNote !== undefined) return;

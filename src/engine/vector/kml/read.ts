@@ -1,4 +1,7 @@
-import { type Cell, labelOf, type Reading, type Table, TRACK_READINGS } from '../harvest';
+import { geometriesOf } from '@core/exchange/parts';
+import { geometryTypeOf } from '@core/features/geometry';
+
+import { type Cell, labelOf, type Reading, type Row, type Table, TRACK_READINGS } from '../harvest';
 import { child, childText, descendants, openXml, type XmlElement } from '../xml';
 import { declaredColumns, ownColumns } from './fields';
 import { photosOf, type Placemark, readPlacemark } from './placemark';
@@ -37,7 +40,7 @@ export function readKml(text: string, reading: Reading): void {
 
   function addTrack(element: XmlElement, { name, note, values, segments }: Placemark): void {
     const label = labelOf(`Placemark ${number}`, name);
-    const colour = lookOf(element, 'lines')?.color ?? null;
+    const colour = lookOf(element, 'line')?.color ?? null;
     const attributes = Object.fromEntries([...values].filter(([, value]) => value));
     harvest.addTrack(label, { name: name || reading.name, note, attributes, colour }, segments);
     if (
@@ -50,9 +53,9 @@ export function readKml(text: string, reading: Reading): void {
     number++;
     const placemark = readPlacemark(element);
     const { name, parts, values, time } = placemark;
-    const kind = parts.points.length ? 'points' : parts.lines.length ? 'lines' : 'polygons';
+    const types = geometriesOf(parts).map(geometryTypeOf);
     if (placemark.segments.length) addTrack(element, placemark);
-    if (!parts[kind].length) {
+    if (!types.length) {
       if (child(element, 'model'))
         return harvest.leaveOut(table.label({ number, name }), '3D models');
       if (placemark.segments.length) return;
@@ -62,8 +65,18 @@ export function readKml(text: string, reading: Reading): void {
     if (merged) cells[table.column('Folder')] = folderName;
     values.forEach((value, key) => (cells[table.column(key)] = value || undefined));
     const photos = photosOf(placemark, reading);
-    const look = lookOf(element, kind);
-    harvest.addRow(table, { number, parts, cells, name, note: placemark.note, time, look, photos });
+    const looks: Row['looks'] = {};
+    for (const type of types) looks[type] = lookOf(element, type);
+    harvest.addRow(table, {
+      number,
+      parts,
+      cells,
+      name,
+      note: placemark.note,
+      time,
+      looks,
+      photos,
+    });
   }
 
   function readFolder(folder: XmlElement, outerName: string): void {

@@ -1,5 +1,5 @@
 import { shapeOfIcon } from '@core/exchange/kmlIcons';
-import type { Parts } from '@core/exchange/parts';
+import type { GeometryType } from '@core/model/layer';
 
 import type { Look } from '../harvest';
 import { child, childText, descendants, type XmlElement } from '../xml';
@@ -21,19 +21,19 @@ function colourOf(style: XmlElement | undefined): string | undefined {
   return /^#(?!ffffff)[\da-f]{6}$/.test(colour) && alpha !== '00' ? colour : undefined;
 }
 
-function looksOf(style: XmlElement): Record<keyof Parts, Look> {
+function looksOf(style: XmlElement): Record<GeometryType, Look> {
   const [icon, line, area] = ['iconstyle', 'linestyle', 'polystyle'].map((tag) =>
     child(style, tag),
   );
   const href = childText(child(icon, 'icon'), 'href');
   const fill = childText(area, 'fill') === '0' ? undefined : colourOf(area);
   return {
-    points: {
+    point: {
       color: colourOf(icon) ?? ICON_COLOURS.find(([name]) => name.test(href))?.[1],
       shape: shapeOfIcon(href),
     },
-    lines: { color: colourOf(line) },
-    polygons: { color: fill ?? colourOf(line) },
+    line: { color: colourOf(line) },
+    polygon: { color: fill ?? colourOf(line) },
   };
 }
 
@@ -42,9 +42,9 @@ export function openStyles(top: XmlElement) {
   const shared = new Map<string | undefined, XmlElement>();
   for (const tag of ['style', 'stylemap', 'cascadingstyle'])
     for (const element of descendants(top, tag)) shared.set(element.attributes.id, element);
-  const known = new WeakMap<XmlElement, Record<keyof Parts, Look>>();
+  const known = new WeakMap<XmlElement, Record<GeometryType, Look>>();
 
-  function lookOf(holder: XmlElement | undefined, kind: keyof Parts, hops = 0): Look | undefined {
+  function lookOf(holder: XmlElement | undefined, kind: GeometryType, hops = 0): Look | undefined {
     if (!holder || hops > 6) return undefined;
     if (holder.tag === 'style') {
       if (!known.has(holder)) known.set(holder, looksOf(holder));

@@ -83,7 +83,7 @@ export function openDbf(bytes: Uint8Array, codePage: string | undefined) {
   for (let at = 32, offset = 1; at + 32 <= headerBytes && bytes[at] !== 0x0d; at += 32) {
     const [type, read] = READERS[ascii.charAt(at + 11)] ?? ['text', String];
     const width = view.getUint8(at + 16);
-    fields.push({ column: { key: textAt(at, 11), type }, offset, width, read });
+    fields.push({ column: { key: textAt(at, 11), type, listed: true }, offset, width, read });
     offset += width;
   }
 

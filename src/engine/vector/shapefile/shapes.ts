@@ -95,7 +95,7 @@ export function readShapes(shp: Uint8Array, shx: Uint8Array | undefined): (Parts
   if (view.getInt32(0) !== 9994) throw new RangeError('not a .shp file');
   const lengthAt = (at: number) => 2 * view.getUint32(at + 4);
   const offsets: number[] = [];
-  if (shx && shx.length > HEADER_BYTES) {
+  if (shx?.length) {
     const index = viewOf(shx);
     for (let at = HEADER_BYTES; at < 2 * index.getUint32(24); at += 8)
       offsets.push(2 * index.getUint32(at));

@@ -1,0 +1,27 @@
+import { printToFileAsync } from 'expo-print';
+
+import { nativePrinting } from './printing';
+
+const mockDeleted: string[] = [];
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/1.pdf' })),
+}));
+jest.mock('expo-file-system', () => ({
+  File: jest.fn((uri) => ({ delete: () => mockDeleted.push(uri) })),
+}));
+
+test('the PDF is printed on the given paper, taken in, and cleared from the cache', async () => {
+  const copyIn = jest.fn(async () => expect(mockDeleted).toEqual([]));
+  const paper = { widthPt: 595, heightPt: 842, marginPt: 40 };
+  await nativePrinting({ copyIn }).printer.toPdf('<p>', paper, 'tmp/report.pdf');
+  expect(printToFileAsync).toHaveBeenCalledWith(
+    expect.objectContaining({
+      html: '<p>',
+      width: 595,
+      height: 842,
+      margins: expect.objectContaining({ left: 40 }),
+    }),
+  );
+  expect(copyIn).toHaveBeenCalledWith('file:///cache/1.pdf', 'tmp/report.pdf');
+  expect(mockDeleted).toEqual(['file:///cache/1.pdf']);
+});
