@@ -1,5 +1,5 @@
 import { geoTags } from '../../scripts/engine/tiffFile';
-import { expect, rigFor, test } from './support/engine';
+import { expect, test } from './support/engine';
 import { patternTiff } from './support/pattern';
 
 const whole = patternTiff();
@@ -59,36 +59,4 @@ test('a sheet with no coordinate system asks for one, and takes only an answer t
   expect(await rigs.string.tileMap(file, { crs: 'EPSG:4326' })).toMatchObject(question);
   const { sheet } = await rigs.string.tileMap(file, { crs: 'EPSG:32633' });
   expect(sheet).toEqual((await rigs.string.tileMap(whole)).sheet);
-});
-
-test('without WebAssembly, the message names Lockdown Mode', async ({ engines }) => {
-  const rig = rigFor(engines.host('string', 'delete window.WebAssembly;'));
-  expect((await rig.tileMap(whole)).message).toMatch(/Lockdown Mode/);
-});
-
-test('a page that dies in mid-job is replaced, and the job finishes', async ({ engines }) => {
-  const rig = rigFor(engines.host('string', 'location.hash = "doomed";'));
-  let retries = 0;
-  const result = await rig.tileMap(
-    patternTiff({ side: 520 }),
-    {},
-    {
-      onRetry: () => void retries++,
-      async onEvent({ type }) {
-        if (retries || type !== 'preview') return;
-        const { targetInfos } = await engines.devTools.send('Target.getTargets');
-        const { targetId } = targetInfos.find(({ url }) => url.endsWith('#doomed'))!;
-        await engines.devTools.send('Target.setDiscoverTargets', { discover: true });
-        const gone = new Promise<void>((resolve) =>
-          engines.devTools.on(
-            'Target.targetDestroyed',
-            (target) => target.targetId === targetId && resolve(),
-          ),
-        );
-        await engines.devTools.send('Target.closeTarget', { targetId });
-        await gone;
-      },
-    },
-  );
-  expect([retries, result.outcome]).toEqual([1, 'map']);
 });

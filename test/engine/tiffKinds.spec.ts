@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { distanceM } from '@core/geo/sphere';
 
+import { geoTags, rgbStripTags, tiffFile } from '../../scripts/engine/tiffFile';
 import expected from '../fixtures/tiff/expected.json';
 import { colourGap } from './support/archive';
 import { ENCODINGS, expect, test } from './support/engine';
@@ -40,4 +41,21 @@ Object.entries(expected).forEach(([name, { look, corners }], index) => {
       expect(Math.max(...gaps)).toBeLessThan(8);
     }
   });
+});
+
+test('a progressive JPEG strip opens, though the file points on to an image that is not there', async ({
+  rigs,
+}) => {
+  const strip = readFileSync(path.join(__dirname, '../fixtures/tiff/progressive.jpg'));
+  const asJpeg = { 259: Uint16Array.of(7), 262: Uint16Array.of(6) };
+  const file = tiffFile(
+    { ...rgbStripTags(96, 80, 80), ...geoTags(32633, [4e5, 5e6], 2), ...asJpeg },
+    [strip],
+  );
+  const directory = file.readUInt32LE(4);
+  file.writeUInt32LE(999_999, directory + 2 + 12 * file.readUInt16LE(directory));
+
+  const { at } = await rigs.string.tileMap(file, { at: CENTRES });
+  const { colourAt } = await rigs.string.archive();
+  expect(colourGap(await colourAt(at[20]), SQUARES[20].colour)).toBeLessThan(8);
 });

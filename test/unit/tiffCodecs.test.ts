@@ -67,6 +67,11 @@ test('Deflate reads the longest codes', async () => {
   expect(skewed.equals(await (await decoderFor(openDeflate))(packed))).toBe(true);
 });
 
+test('Deflate gives nothing for a block that fails its checksum', async () => {
+  const stored = deflateSync(Buffer.alloc(ROOM, 7), { level: 0 }).fill(8, 500, 501);
+  expect(await (await decoderFor(openDeflate))(stored)).toHaveLength(0);
+});
+
 test('LZW agrees with geotiff.js, however its input is cut up', async () => {
   const [decode, library] = [
     await decoderFor(openLzw),

@@ -1,3 +1,5 @@
+import { UserError } from '@core/errors';
+
 type Kernel =
   | 'accumulate'
   | 'coverage'
@@ -41,7 +43,11 @@ export async function createKernels<Area extends string>(
     end += (Math.ceil(bytes / SLACK_BYTES) + 1) * SLACK_BYTES;
     return { name, at, bytes };
   });
-  run.memory.grow(Math.ceil((end - start) / WASM_PAGE_BYTES));
+  try {
+    run.memory.grow(Math.ceil((end - start) / WASM_PAGE_BYTES));
+  } catch {
+    throw new UserError('This map is too wide for this phone’s memory. Export a smaller area.');
+  }
   const { buffer } = run.memory;
   const areas = places.map(({ name, at, bytes }) => [name, new Uint8Array(buffer, at, bytes)]);
   return { run, areas: Object.fromEntries(areas) as Kernels<Area>['areas'] };

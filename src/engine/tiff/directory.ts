@@ -52,7 +52,10 @@ export async function readDirectories(file: InputFile): Promise<Tags[]> {
     tiff.parser.eager = !tiff.littleEndian;
     const images = [await tiff.getImage()];
     while (images.at(-1)?.fileDirectory.nextIFDByteOffset && images.length < MAX_IMAGES) {
-      images.push(await tiff.getImage(images.length));
+      // Some writers leave a stray pointer after a sound first image.
+      const next = await tiff.getImage(images.length).catch(() => null);
+      if (!next) break;
+      images.push(next);
     }
     return images.map(tagsOf);
   } catch (error) {

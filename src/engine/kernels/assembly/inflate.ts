@@ -1,3 +1,5 @@
+import { adler32 } from './adler';
+
 // Deflate, as RFC 1951 defines it, for a block of a TIFF that is in memory whole.
 
 const LONGEST_CODE = 15;
@@ -164,7 +166,7 @@ function expand(start: usize, out: usize, end: usize, endBit: u64): usize {
  */
 export function inflate(input: usize, length: usize, output: usize, room: usize): usize {
   const endBit = u64(input + length) << 3;
-  const end = output + room;
+  const end = output + room + 1; // so that a stream which just fits is read to its end
   let out = output;
   bit = u64(input + 2) << 3;
   for (let last = 0; !last && out < end;) {
@@ -184,5 +186,8 @@ export function inflate(input: usize, length: usize, output: usize, room: usize)
     out = expand(output, out, end, endBit);
     if (!out) return 0;
   }
-  return min(out, end) - output;
+  const sum = usize((bit + 7) >> 3);
+  const checked = out < end && sum + 4 <= input + length;
+  if (checked && bswap(load<u32>(sum)) !== adler32(output, out)) return 0;
+  return min(out - output, room);
 }

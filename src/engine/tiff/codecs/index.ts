@@ -12,8 +12,8 @@ import { openPackBits } from './packBits';
 
 interface Codec {
   open: OpenDecoder;
-  /** Whether a block is unpacked a little at a time, whole or just its top, or only whole. */
-  reads: 'gradually' | 'top or whole' | 'whole';
+  /** Whether a block is unpacked a little at a time, or only whole. */
+  reads: 'gradually' | 'whole';
   /** Whether the predictor tag applies to it. */
   predicted?: boolean;
 }
@@ -28,7 +28,7 @@ const CODECS: Record<number, Codec> = {
   [COMPRESSION.fax3]: fax,
   [COMPRESSION.fax4]: fax,
   [COMPRESSION.lzw]: { open: openLzw, reads: 'gradually', predicted: true },
-  [COMPRESSION.jpeg]: { open: openJpeg, reads: 'top or whole' },
+  [COMPRESSION.jpeg]: { open: openJpeg, reads: 'gradually' },
   [COMPRESSION.deflate]: deflate,
   [COMPRESSION.oldDeflate]: deflate,
   [COMPRESSION.packBits]: { open: openPackBits, reads: 'gradually' },
