@@ -105,6 +105,7 @@ test('stakeout shows a bull’s-eye within 10 m, then steps through the layer', 
   await app.button('Visited, go to next').click();
   await expect(app.text('To Culvert 3')).toBeVisible();
   await app.button('Visited, go to next').click();
+  await app.button('Count it').click();
   await expect(app.text('3 of 3 points visited.')).toBeVisible();
   await app.button('Back').click();
   await expect(app.button('Measure')).toBeVisible();

@@ -78,7 +78,7 @@ export async function sortRows(
   };
   await forEachPaced(features, group, pacer(signal));
 
-  // A sort cannot yield, so it is left to the engine: a comparator is ten times slower with no JIT.
+  // A sort cannot yield, so it takes no comparator, which would be interpreted at every step.
   const keys = [...groups.keys()];
   const numbers = Float64Array.from(keys.filter((key) => typeof key === 'number')).sort();
   const sorted: Value[] = [...numbers, ...keys.filter((key) => typeof key === 'string').sort()];

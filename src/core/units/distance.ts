@@ -20,11 +20,8 @@ export function distanceParts(metres: number, units: Units): Quantity {
 export const formatDistance = (metres: number, units: Units): string =>
   asText(distanceParts(metres, units));
 
-export const heightParts = (metres: number, units: Units): Quantity =>
-  inUnit(metres, LENGTH_UNITS[units].short, 0);
-
 export const formatHeight = (metres: number, units: Units): string =>
-  asText(heightParts(metres, units));
+  asText(inUnit(metres, LENGTH_UNITS[units].short, 0));
 
 /** In metres whatever the user's units, as receivers state it. */
 export function formatAccuracy(metres: number): string {

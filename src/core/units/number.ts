@@ -1,6 +1,6 @@
 import { UserError } from '@core/errors';
 
-/** With thousands grouped. Hermes' own `toLocaleString` is too slow for lists. */
+/** With thousands grouped, the same in every locale. */
 export function formatNumber(value: number, decimals = 0): string {
   const digits = Math.abs(value).toFixed(decimals);
   const grouped = digits.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));

@@ -1,7 +1,7 @@
 import type { Units } from '@core/model/settings';
 
 import { LENGTH_UNITS } from './distance';
-import { asText, inUnit, type Quantity, type Unit } from './quantity';
+import { asText, inUnit, type Unit } from './quantity';
 
 const NAMES: Record<Units, string> = { metric: 'km/h', imperial: 'mph', nautical: 'kn' };
 
@@ -10,8 +10,5 @@ export const speedUnit = (units: Units): Unit => ({
   size: LENGTH_UNITS[units].long.size / 3600,
 });
 
-export const speedParts = (metresPerSecond: number, units: Units): Quantity =>
-  inUnit(metresPerSecond, speedUnit(units), 1);
-
 export const formatSpeed = (metresPerSecond: number, units: Units): string =>
-  asText(speedParts(metresPerSecond, units)).replace('.0 ', ' ');
+  asText(inUnit(metresPerSecond, speedUnit(units), 1)).replace('.0 ', ' ');

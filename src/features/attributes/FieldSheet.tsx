@@ -17,9 +17,9 @@ import { naturalKey } from '@core/text/search';
 import { useApp } from '@features/shell/appContext';
 import { Banner } from '@ui/Banner';
 import { Button } from '@ui/Button';
+import { FormField } from '@ui/FormField';
 import { Segmented } from '@ui/Segmented';
 import { Sheet } from '@ui/Sheet';
-import { TextField } from '@ui/TextField';
 import { useSubmit } from '@ui/useSubmit';
 
 import { MisfitSheet } from './MisfitSheet';
@@ -46,8 +46,6 @@ export function FieldSheet({ layer, old, onDone, onClose }: Props) {
       choices: old?.options?.join('\n') ?? '',
     },
   });
-  const name = useController({ control, name: 'key' });
-  const choices = useController({ control, name: 'choices' });
   const { field: type } = useController({ control, name: 'type' });
 
   async function save(form: FieldForm, replacements?: Replacements): Promise<void> {
@@ -90,13 +88,7 @@ export function FieldSheet({ layer, old, onDone, onClose }: Props) {
       onClose={onClose}
       footer={<Button large label="Save" busy={busy} onPress={submit} />}
     >
-      <TextField
-        label="Name"
-        autoFocus={!old}
-        value={name.field.value}
-        error={name.fieldState.error?.message}
-        onChangeText={name.field.onChange}
-      />
+      <FormField control={control} name="key" label="Name" autoFocus={!old} />
       <Segmented
         label="Type"
         options={TYPES}
@@ -104,13 +96,12 @@ export function FieldSheet({ layer, old, onDone, onClose }: Props) {
         onChange={(next) => notices.attempt(() => changeType(next))}
       />
       {type.value === 'choice' && (
-        <TextField
+        <FormField
           multiline
+          control={control}
+          name="choices"
           label="Choices"
           hint="One on each line."
-          value={choices.field.value}
-          error={choices.fieldState.error?.message}
-          onChangeText={choices.field.onChange}
         />
       )}
       {error ? <Banner tone="danger" text={error} /> : null}

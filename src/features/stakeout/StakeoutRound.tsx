@@ -18,7 +18,7 @@ function Steps({ layerId, close }: { layerId: string; close: boolean }) {
   const { stakeout, layers, notices } = useApp();
   const visited = useStore(stakeout, (state) => state.visited[layerId]?.length ?? 0);
   const total = useStore(layers, ({ tallies }) => tallies[layerId]?.count);
-  const [restarting, setRestarting] = useState(false);
+  const [asking, setAsking] = useState<'restart' | 'from afar' | null>(null);
   useEffect(() => {
     void notices.attempt(() => stakeout.loadVisits(layerId));
   }, [notices, stakeout, layerId]);
@@ -41,7 +41,7 @@ function Steps({ layerId, close }: { layerId: string; close: boolean }) {
           kind="outline"
           icon="restart"
           label="Start a new round"
-          onPress={() => setRestarting(true)}
+          onPress={() => setAsking('restart')}
         />
       )}
       <Button large grow kind="outline" label="Skip" onPress={() => step('skipped')} />
@@ -50,15 +50,24 @@ function Steps({ layerId, close }: { layerId: string; close: boolean }) {
         grow
         kind={close ? 'primary' : 'outline'}
         label="Visited, go to next"
-        onPress={() => step('visited')}
+        onPress={() => (close ? step('visited') : setAsking('from afar'))}
       />
-      {restarting && (
+      {asking === 'from afar' && (
+        <ConfirmSheet
+          title="You are not at this point"
+          message="Count it as visited anyway?"
+          confirmLabel="Count it"
+          onConfirm={() => step('visited')}
+          onClose={() => setAsking(null)}
+        />
+      )}
+      {asking === 'restart' && (
         <ConfirmSheet
           title="Start a new round?"
           message={`You have visited ${formatNumber(visited)} of this layer’s ${formatCount(total, 'point')}. All will count as unvisited again.`}
           confirmLabel="New round"
           onConfirm={() => stakeout.newRound(layerId)}
-          onClose={() => setRestarting(false)}
+          onClose={() => setAsking(null)}
         />
       )}
     </Row>
