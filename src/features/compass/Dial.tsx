@@ -12,7 +12,8 @@ const SWING_MS = 150;
 
 interface Props {
   size: number;
-  headingDeg: number;
+  /** With none, the dial fades, so that its north is not taken for a reading. */
+  headingDeg: number | null;
   /** The target's bearing, from the same north as the heading. */
   targetDeg?: number;
   /** Stays upright in the middle. */
@@ -21,11 +22,11 @@ interface Props {
 
 export function Dial({ size, headingDeg, targetDeg, children }: Props) {
   const { ink, accent } = useColours();
-  const aimed = useRef(headingDeg);
-  const turn = useSharedValue(headingDeg);
+  const aimed = useRef(headingDeg ?? 0);
+  const turn = useSharedValue(headingDeg ?? 0);
   useEffect(() => {
     // From 359° to 1° is a small step, and not a whole turn back.
-    aimed.current = nearestTurn(headingDeg, aimed.current);
+    aimed.current = nearestTurn(headingDeg ?? 0, aimed.current);
     turn.set(withTiming(aimed.current, { duration: SWING_MS }));
   }, [headingDeg, turn]);
   const turned = useAnimatedStyle(() => ({ transform: [{ rotate: `${-turn.get()}deg` }] }));
@@ -36,7 +37,10 @@ export function Dial({ size, headingDeg, targetDeg, children }: Props) {
         <Path d="M1 0h18l-9 15z" fill={ink} />
       </Svg>
       <View style={[styles.middle, { width: size, height: size }]}>
-        <Animated.View aria-hidden testID="dial" style={[StyleSheet.absoluteFill, turned]}>
+        <Animated.View
+          aria-hidden
+          style={[StyleSheet.absoluteFill, turned, headingDeg === null && styles.faded]}
+        >
           <DialFace size={size} />
           {targetDeg !== undefined && (
             <Svg width={size} height={size} viewBox={DIAL_BOX} style={StyleSheet.absoluteFill}>
@@ -55,6 +59,7 @@ export function Dial({ size, headingDeg, targetDeg, children }: Props) {
 }
 
 const styles = StyleSheet.create({
+  faded: { opacity: 0.3 },
   dial: { alignItems: 'center' },
   middle: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

@@ -35,7 +35,7 @@ export function Heading({ size, toward }: { size: number; toward: LonLat | undef
       />
       <Dial
         size={size}
-        headingDeg={shownDeg ?? 0}
+        headingDeg={shownDeg}
         targetDeg={fix && toward ? bearingDeg(fix.at, toward) - skewDeg : undefined}
       >
         <View accessible testID="heading" style={styles.reading}>
@@ -47,7 +47,7 @@ export function Heading({ size, toward }: { size: number; toward: LonLat | undef
             {shownDeg === null ? UNKNOWN.value : formatBearing(shownDeg)}
           </Text>
           <Text kind="caption" tone="muted" maxFontSizeMultiplier={1.2}>
-            {shownDeg === null ? 'no compass' : `${north} north`}
+            {shownDeg === null ? 'no heading' : `${north} north`}
           </Text>
         </View>
       </Dial>

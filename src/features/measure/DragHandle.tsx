@@ -37,7 +37,7 @@ export function DragHandle({ point: [x, y], view, onTap, onDrag, onDrop }: Props
       <View
         aria-hidden
         collapsable={false}
-        testID="handle"
+
         style={[styles.handle, { left, top }]}
       />
     </GestureDetector>
