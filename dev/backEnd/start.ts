@@ -1,6 +1,7 @@
 import { messageOf } from '@core/errors';
 
 import { requireEmulators, startEmulators } from './emulators';
+import { startPhotoFolder } from './folderPhotos';
 import * as functions from './functions';
 import { startInbox } from './inbox';
 import { startInstance } from './instance';
@@ -19,7 +20,7 @@ async function startAll(...steps: (() => Promise<Stop | void>)[]): Promise<() =>
   const stops: (Stop | void)[] = [];
   const stopAll = async () => void (await Promise.all(stops.map((stop) => stop?.())));
   try {
-    for (const start of [startInbox, startStores, startMapServers, ...steps])
+    for (const start of [startInbox, startStores, startMapServers, startPhotoFolder, ...steps])
       stops.push(await start());
   } catch (error) {
     await stopAll();

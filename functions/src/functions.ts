@@ -4,6 +4,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import type { FunctionName } from '@core/api/endpoint';
 
+import { backupRoutes } from './backup/routes';
 import { cloudRoutes } from './cloudRoutes';
 import { createRouter } from './http/router';
 import { mapRoutes } from './maps/routes';
@@ -17,6 +18,7 @@ export const ROUTES = [
   ...signInRoutes,
   ...userRoutes,
   ...purchaseRoutes,
+  ...backupRoutes,
   ...mapRoutes,
   ...cloudRoutes,
 ];

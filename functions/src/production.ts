@@ -1,8 +1,10 @@
 import { AppStoreServerAPIClient, SignedDataVerifier } from '@apple/app-store-server-library';
 import { androidpublisher, auth as googleAuth } from '@googleapis/androidpublisher';
 import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
 import { defineSecret, defineString } from 'firebase-functions/params';
 
+import { firestorePhotos } from './backup/firestorePhotos';
 import { smtpMail } from './mail';
 import { createAppStore } from './purchases/appStore';
 import { createPlayStore } from './purchases/playStore';
@@ -53,6 +55,7 @@ let server: Server | undefined;
 export const productionServer = (): Server =>
   (server ??= createServer(initializeApp(), {
     mail: (message) => smtpMail(smtpUrl.value(), mailFrom.value())(message),
+    photoStore: firestorePhotos(getFirestore()),
     stores: { apple: appStore(), google: playStore() },
     sandboxTesters:
       testers

@@ -2,6 +2,7 @@ import type { Platform } from '@platform/platform';
 
 import { openAccount } from './account';
 import { createAttributeTools } from './attributes';
+import { openBackup } from './backup';
 import { openBase } from './base';
 import { openCloud } from './cloud';
 import { openExchange } from './exchange';
@@ -29,6 +30,7 @@ export const openApp = (platform: Platform) =>
     .then(adding(openNavigation))
     .then(adding(openExchange))
     .then(adding(createImports))
+    .then(adding(openBackup))
     .then(adding(openOnline))
     .then(adding(openCloud));
 

@@ -17,3 +17,14 @@ export const touched = <Item extends { updatedAt: number }>(item: Item, before: 
   updatedAt: Math.max(Date.now(), before.updatedAt + 1),
   syncState: 'local' as const,
 });
+
+export const isNewer = (arrival: { updatedAt: number }, held?: { updatedAt: number }) =>
+  !held || arrival.updatedAt > held.updatedAt;
+
+const BOOKKEEPING = new Set(['updatedAt', 'syncState', 'remoteKey']);
+const essence = (value: unknown) =>
+  JSON.stringify(value, (key, each: unknown) => (BOOKKEEPING.has(key) ? undefined : each));
+
+/** Whether two values hold the same work, whenever it was saved or backed up. */
+export const isSame = (one: unknown, other: unknown) =>
+  one === other || essence(one) === essence(other);

@@ -2,7 +2,7 @@ import { UserError } from '@core/errors';
 import type { Edit } from '@core/features/contents';
 import { type Feature, featureSchema } from '@core/model/feature';
 import type { Field } from '@core/model/layer';
-import { touched } from '@core/model/stamps';
+import { isSame, touched } from '@core/model/stamps';
 import { forEachPaced } from '@core/pace';
 import type { PhotoFiles } from '@data/field/photoFiles';
 import type { Documents } from '@data/field/vault';
@@ -29,11 +29,6 @@ export function checked(feature: unknown): Feature {
     `${name} cannot be saved: its ${String(error.issues[0]?.path[0])} is not valid.`,
   );
 }
-
-const BOOKKEEPING = new Set(['updatedAt', 'syncState', 'remoteKey']);
-const essence = (value: unknown) =>
-  JSON.stringify(value, (key, each: unknown) => (BOOKKEEPING.has(key) ? undefined : each));
-const isSame = (one: unknown, other: unknown) => one === other || essence(one) === essence(other);
 
 /** Changes to stored features, with or without their layers' schemas, that can be taken back. */
 export function createChanges({ entitlement }: Account, ledger: Ledger, photoFiles: PhotoFiles) {

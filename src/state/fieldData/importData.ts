@@ -1,6 +1,8 @@
+import { mergeLayer } from '@core/features/mergeLayer';
 import type { Feature, NewFeature } from '@core/model/feature';
 import type { Layer, NewLayer } from '@core/model/layer';
 import type { NewPhoto, Photo } from '@core/model/photo';
+import { isNewer } from '@core/model/stamps';
 import { symbolPath, type SymbolSet, symbolSetSchema } from '@core/model/symbolSet';
 import type { PhotoFiles } from '@data/field/photoFiles';
 import type { Watched } from '@data/field/vault';
@@ -27,23 +29,6 @@ export interface ImportResult {
   added: number;
   replaced: number;
   kept: number;
-}
-
-const isNewer = (arrival: { updatedAt: number }, held?: { updatedAt: number }) =>
-  !held || arrival.updatedAt > held.updatedAt;
-
-/** The newer layer, with any field of the older that a feature of the older would lose. */
-function merge(arrival: Layer, held: Layer | undefined, features: readonly Feature[]): Layer {
-  if (!held) return arrival;
-  const [newer, older] = isNewer(arrival, held) ? [arrival, held] : [held, arrival];
-  const needed = older.schema.filter(
-    ({ key }) =>
-      !newer.schema.some((field) => field.key === key) &&
-      features.some(
-        ({ layerId, attributes }) => layerId === held.id && Object.hasOwn(attributes, key),
-      ),
-  );
-  return needed.length ? { ...newer, schema: [...newer.schema, ...needed] } : newer;
 }
 
 /**
@@ -108,7 +93,7 @@ export function createImportData(
       const takenIds = new Set(hasOwnIds ? taken.map(({ id }) => id) : []);
       const merged = layers.map((layer) => {
         const staying = ledger.list(layer.id).filter(({ id }) => !takenIds.has(id));
-        return merge(layer, held[layer.id], held[layer.id] ? staying.concat(taken) : []);
+        return mergeLayer(layer, held[layer.id], held[layer.id] ? staying.concat(taken) : []);
       });
       const edits = await ledger.write(
         {

@@ -13,6 +13,7 @@ import { createImportData } from './importData';
 import { createLayers } from './layers';
 import { openLedger } from './ledger';
 import { createPhotos } from './photos';
+import { createReceive } from './receive';
 import { createSelection } from './selection';
 import { createSymbolSets } from './symbolSets';
 import { openSymbolShelf } from './symbolShelf';
@@ -54,6 +55,9 @@ export async function openFieldData(stores: Base & Account & Position & Maps) {
     selection: createSelection(stores, layers, features),
     symbolSets: createSymbolSets(stores, ledger, symbolShelf),
     importData: createImportData(stores, ledger, layers, photoFiles, symbolShelf),
-    fieldSync: createFieldSync(ledger, symbolShelf),
+    fieldSync: {
+      ...createFieldSync(ledger, symbolShelf),
+      receive: createReceive(stores, ledger, photoFiles, symbolShelf),
+    },
   };
 }

@@ -58,6 +58,8 @@ export function createLayers(
       const usedAt = ({ id }: Layer) => tallies[id]?.usedAt ?? 0;
       const fits = (layer: Layer) =>
         layer.geometryType === type &&
+        // What goes into another account's layer would be backed up to that account.
+        (ownerId() === null || (layer.ownerId ?? ownerId()) === ownerId()) &&
         (usedAt(layer) > 0 || layer.name === FIRST_LAYER_NAMES[type]);
       return sortBy(Object.values(layers).filter(fits), usedAt).at(-1);
     },

@@ -18,7 +18,7 @@ interface State {
 }
 
 /** Where `ifUpdatedAt` is given, a track that has changed since then is left as it is. */
-type Mark = Partial<Pick<Track, 'ownerId' | 'syncState'>> & { id: string; ifUpdatedAt?: number };
+type Mark = Partial<Track> & { id: string; ifUpdatedAt?: number };
 
 export type Tracks = ReturnType<typeof createTracks>;
 

@@ -1,0 +1,37 @@
+import type { PhotoStore } from '@core/backup/photoStore';
+import type { createDeletions } from '@data/backup/deletions';
+import type { Account } from '@state/account';
+import type { Base } from '@state/base';
+import type { FieldData } from '@state/fieldData';
+import type { Tracking } from '@state/tracking';
+
+import type { Standing } from './standings';
+
+export type Stores = Base & Account & FieldData & Tracking;
+
+/** Something that could not be sent, and is left alone for a while so that the rest can go. */
+export interface Setback {
+  name: string;
+  message: string;
+  tries: number;
+  notBefore: number;
+}
+
+/** What one run of the backup works with: the stores, and one account's end of the server. */
+export interface Link extends Stores {
+  as: { userId: string; signal: AbortSignal };
+  photoStore: PhotoStore<string>;
+  deletions: ReturnType<typeof createDeletions>;
+  standing: () => Standing;
+  saveStanding: (change: Partial<Standing>) => Promise<void>;
+  /** By the id of the file, or of the item where that is at fault. */
+  setbacks: Map<string, Setback>;
+  /** Something has gone through. */
+  progressed: (doing: 'restoring' | 'sending') => void;
+}
+
+const [FIRST_WAIT_MS, LONGEST_WAIT_MS] = [2000, 15 * 60_000];
+
+/** Doubles with each try, and is spread so that phones which failed together do not retry together. */
+export const backoffMs = (tries: number): number =>
+  Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** (tries - 1)) * (0.75 + Math.random() / 2);

@@ -1,0 +1,158 @@
+import { filesOf, type Item, type ItemName, MAX_FILES_IN_PUSH, pushBackup } from '@core/api/backup';
+import { ApiError, ConnectionError } from '@core/api/errors';
+import { hasRoom } from '@core/backup/batches';
+import { messageOf, UserError } from '@core/errors';
+import { pacer } from '@core/pace';
+
+import { backoffMs, type Link } from './link';
+import { type Parcel, parcelOf } from './parcels';
+import { unsentOf } from './unsent';
+
+/** After this many files in a row that the server did not take, the fault is not theirs. */
+const MOST_FAILURES_IN_A_ROW = 3;
+
+/** Gives the ids of the files that the server lacks. */
+async function push(link: Link, items: Item[]): Promise<Set<string>> {
+  if (!items.length) return new Set();
+  const { revision: after, openPushId } = link.standing();
+  const pushId = openPushId ?? link.platform.device.newId();
+  await link.saveStanding({ openPushId: pushId });
+  const { revision, missing } = await link.api.call(pushBackup, { after, pushId, items }, link.as);
+  await link.saveStanding({ revision, openPushId: null });
+  return new Set(missing);
+}
+
+/** Sends the records, marks those that are whole as synced, and gives what the others lack. */
+async function deliver(link: Link, parcels: Parcel[]) {
+  const missing = await push(
+    link,
+    parcels.map(({ item }) => item),
+  );
+  const lacks = ({ item }: Parcel) => filesOf(item).filter((id) => missing.has(id));
+  const ofKind = (kind: Item['kind']) => parcels.filter(({ item }) => item.kind === kind);
+  const mark = (parcel: Parcel) =>
+    ({
+      id: parcel.item.id,
+      ifUpdatedAt: parcel.updatedAt,
+      syncState: lacks(parcel).length ? 'local' : 'synced',
+    }) as const;
+
+  await link.fieldSync.mark({
+    layers: ofKind('layer').map(mark),
+    symbolSets: ofKind('symbolSet').map(mark),
+    features: ofKind('feature').map((parcel) => ({
+      ...mark(parcel),
+      remoteKeys: Object.fromEntries(
+        parcel.item.pictures.map((id) => [id, missing.has(id) ? null : id]),
+      ),
+    })),
+  });
+  for (const parcel of ofKind('track')) await link.tracks.mark(mark(parcel));
+  const waiting = parcels
+    .map((parcel) => ({ parcel, fileIds: lacks(parcel) }))
+    .filter(({ fileIds }) => fileIds.length);
+  if (waiting.length < parcels.length) link.progressed('sending');
+  return waiting;
+}
+type Waiting = Awaited<ReturnType<typeof deliver>>;
+
+function setBack({ setbacks }: Link, id: string, name: string, error: unknown): void {
+  const tries = (setbacks.get(id)?.tries ?? 0) + 1;
+  setbacks.set(id, {
+    name,
+    message: messageOf(error),
+    tries,
+    notBefore: Date.now() + backoffMs(tries),
+  });
+}
+
+async function sendRecords(link: Link): Promise<Waiting> {
+  const { symbolSets, layers, features, tracks } = await unsentOf(link, link.as.userId);
+  const queue = [
+    ['symbolSet', symbolSets],
+    ['layer', layers],
+    ['feature', features],
+    ['track', tracks],
+  ] as const;
+  const pause = pacer(link.as.signal);
+  const [waiting, refused] = [[], []] as [Waiting, Parcel[]];
+  let batch: Parcel[] = [];
+  for (const [kind, sources] of queue) {
+    for (const source of sources) {
+      const parcel = parcelOf(link, kind, source);
+      if (
+        !hasRoom(
+          batch.map(({ item }) => item),
+          parcel.item,
+        )
+      ) {
+        waiting.push(...(await deliver(link, batch)));
+        batch = [];
+      }
+      (hasRoom([], parcel.item) ? batch : refused).push(parcel);
+      await pause();
+    }
+  }
+  waiting.push(...(await deliver(link, batch)));
+
+  const stillWanted = new Set([
+    ...waiting.flatMap(({ fileIds }) => fileIds),
+    ...refused.map(({ item }) => item.id),
+  ]);
+  for (const id of link.setbacks.keys()) if (!stillWanted.has(id)) link.setbacks.delete(id);
+  for (const { item, name } of refused)
+    setBack(
+      link,
+      item.id,
+      name,
+      new UserError(`The backup takes ${MAX_FILES_IN_PUSH} photos for one feature.`),
+    );
+  return waiting;
+}
+
+async function sendDeletions(link: Link, names: ItemName[]): Promise<void> {
+  // One that is here again was undone, or was changed on another phone.
+  const finders: Record<Item['kind'], (id: string) => unknown> = {
+    feature: link.features.find,
+    layer: (id) => link.layers.getState().layers[id],
+    symbolSet: (id) => link.symbolSets.getState().sets.some((set) => set.id === id),
+    track: (id) => link.tracks.getState().byId[id],
+  };
+  const items: Item[] = [];
+  for (const { kind, id } of names) {
+    if (!(await finders[kind](id)))
+      items.push({ kind, id, record: null, layerId: null, parts: [], pictures: [] });
+  }
+  await push(link, items);
+}
+
+async function sendFiles(link: Link, waiting: Waiting): Promise<void> {
+  let failures = 0;
+  for (const { parcel, fileIds } of waiting) {
+    let sent = false;
+    for (const id of fileIds.filter(
+      (each) => (link.setbacks.get(each)?.notBefore ?? 0) <= Date.now(),
+    )) {
+      try {
+        await link.photoStore.put(id, await parcel.pathOf(id));
+        link.setbacks.delete(id);
+        link.progressed('sending');
+        [sent, failures] = [true, 0];
+      } catch (error) {
+        if (link.as.signal.aborted) throw error;
+        const isNews =
+          !link.setbacks.has(id) && (error instanceof ConnectionError || error instanceof ApiError);
+        setBack(link, id, parcel.name, error);
+        if (isNews && ++failures === MOST_FAILURES_IN_A_ROW) throw error;
+      }
+    }
+    if (sent) await deliver(link, [parcel]);
+  }
+}
+
+/** Records go before any photo, so that a short spell of signal saves a whole day's positions. */
+export async function send(link: Link): Promise<void> {
+  const waiting = await sendRecords(link);
+  await link.deletions.drain(link.as.userId, (names) => sendDeletions(link, names));
+  await sendFiles(link, waiting);
+}

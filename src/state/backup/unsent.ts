@@ -1,0 +1,38 @@
+import type { Feature } from '@core/model/feature';
+import type { Layer } from '@core/model/layer';
+
+import type { Stores } from './link';
+
+async function ownedBy({ layers, symbolSets, tracks }: Stores, ownerId: string | null) {
+  const own = (item: Pick<Layer, 'ownerId'>) => item.ownerId === ownerId;
+  return {
+    tracks: (await tracks.list()).filter(own),
+    layers: Object.values(layers.getState().layers).filter(own),
+    symbolSets: symbolSets.getState().sets.filter(own),
+  };
+}
+
+/** An account's work that its backup lacks. Each record's `syncState` is its place in the queue. */
+export async function unsentOf(stores: Stores, userId: string) {
+  const { layers, symbolSets, tracks } = await ownedBy(stores, userId);
+  const unsent = (item: Pick<Layer, 'syncState'>) => item.syncState === 'local';
+  let features: Feature[] = [];
+  for (const { id } of layers) {
+    if (stores.layers.getState().tallies[id]?.unsynced)
+      features = features.concat((await stores.features.load(id)).filter(unsent));
+  }
+  return {
+    symbolSets: symbolSets.filter(unsent),
+    layers: layers.filter(unsent),
+    features,
+    tracks: tracks.filter(unsent),
+  };
+}
+
+/** Gives an account whatever was made while nobody was signed in. */
+export async function adoptOwnerless(stores: Stores, ownerId: string): Promise<void> {
+  const { layers, symbolSets, tracks } = await ownedBy(stores, null);
+  const adopted = ({ id }: { id: string }) => ({ id, ownerId });
+  await stores.fieldSync.mark({ layers: layers.map(adopted), symbolSets: symbolSets.map(adopted) });
+  for (const track of tracks) await stores.tracks.mark(adopted(track));
+}
