@@ -13,7 +13,9 @@ const FUNCTIONS = path.join(ROOT, 'functions/src');
 const named = readdirSync(FUNCTIONS, { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('.ts'))
   .flatMap((file) => [
-    ...readFileSync(path.join(FUNCTIONS, file), 'utf8').matchAll(/\.collection\('(\w+)'\)/g),
+    ...readFileSync(path.join(FUNCTIONS, file), 'utf8').matchAll(
+      /(?:\.collection|db\.doc)\('(\w+)/g,
+    ),
   ])
   .map(([, name]) => name);
 const OWNER_READS = ['users', 'purchases', 'tickets'];
