@@ -1,6 +1,7 @@
 import { PDF } from '@libpdf/core';
 
 import { UserError } from '@core/errors';
+import { release } from '@engine/bytes';
 import { Refused, type Bytes, type InputFile } from '@engine/job';
 import { wasmPart } from '@engine/page/parts';
 
@@ -42,9 +43,10 @@ export async function readPdf(file: InputFile, password?: string) {
   return {
     pages: pdf.getPages().map(({ dict }, index) => readPage(entriesOf(pdf, dict), index)),
 
-    /** The file as the workers that draw `page` need it. */
+    /** The file as the workers that draw `page` need it. No page can be read after this. */
     async sourceFor(page: Page): Promise<PdfSource> {
       const blob = new Blob([((await withSharedFonts(pdf, page.index)) as Bytes | null) ?? bytes]);
+      release(bytes);
       return { pdfium, file: blob, password: password ?? '' };
     },
   };

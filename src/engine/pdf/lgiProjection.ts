@@ -104,7 +104,9 @@ export function lgiCrs(projection: Entries, where: XY): Crs | null {
   const type = projection.text('ProjectionType').toUpperCase();
   const datum = readDatum(projection);
   if (type === 'GEOGRAPHIC' || type === 'GEODETIC') {
-    return crsFromParts({ datum, projection: GEOGRAPHIC, unit: DEGREE }, where);
+    // From Paris they may as well be grads, and the file does not say.
+    const unit = datum?.meridianDeg ? null : DEGREE;
+    return crsFromParts({ datum, projection: GEOGRAPHIC, unit }, where);
   }
   const reading = (originUnit: Unit, unit: Unit) =>
     crsFromParts(

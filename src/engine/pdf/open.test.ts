@@ -8,7 +8,13 @@ import { openPdf } from './open';
 jest.mock('../page/parts', () => ({ wasmPart: async () => ({}) }));
 
 const open = (bytes, input = {}) =>
-  openPdf({ size: bytes.length, read: async (at, length) => bytes.slice(at, at + length) }, input);
+  openPdf(
+    {
+      size: bytes.length,
+      read: async (at, length) => new Uint8Array(bytes.slice(at, at + length)),
+    },
+    input,
+  );
 const onePage = (entries, tree?) => makePdf([{ entries }], tree);
 const refusalOf = (opening) =>
   opening.then(
