@@ -48,6 +48,7 @@ const spell = ([x, y]: ScreenPoint) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 function furniture(view: Viewport, units: Units): string {
   const { label, widthPt } = scaleRule(metresPerPoint(view), 160, units);
   return (
+    `<path class="rule" d="M1 1H${view.width - 1}V${view.height - 1}H1z"/>` +
     `<g transform="translate(12 ${view.height - 44})"><rect class="plate" width="${widthPt + 20}" height="32" rx="4"/>` +
     `<path class="rule" d="M10 16v9h${widthPt}v-9"/><text x="${10 + widthPt / 2}" y="17">${label}</text></g>` +
     `<g transform="translate(${view.width - 40} 12)"><rect class="plate" width="28" height="44" rx="4"/>` +

@@ -11,7 +11,7 @@ header { break-after: page; }
 h1 { font-size: 22pt; line-height: 1.15; }
 .kind { color: ${ACCENT}; font-weight: bold; letter-spacing: 0.08em; text-transform: uppercase; }
 .aside, figcaption, th { color: ${MUTED}; }
-.overview { position: relative; margin: 10pt 0 4pt; border: 0.75pt solid ${INK};
+.overview { position: relative; margin: 10pt 0 4pt;
   padding-top: ${(100 * OVERVIEW_SIZE.height) / OVERVIEW_SIZE.width}%; break-inside: avoid; }
 .overview > * { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
 svg { fill: ${INK}; font-size: 11px; font-weight: bold; text-anchor: middle; stroke-linejoin: round; }

@@ -1,11 +1,14 @@
+import pLimit from 'p-limit';
+
 import { UserError } from '@core/errors';
 import { bboxCentre } from '@core/geo/bbox';
 import type { Photo } from '@core/model/photo';
 import { type Report, reportHtml } from '@core/report/document';
 import { OVERVIEW_SIZE } from '@core/report/overview';
-import { fitCamera, zoomForScale } from '@core/scene/camera';
+import { fitCamera, type Size, zoomForScale } from '@core/scene/camera';
 import { formatNumber } from '@core/units/number';
 import { redrawInto, scaled } from '@data/field/pictures';
+import { SCRATCH } from '@platform/files';
 import type { Paper } from '@platform/printing';
 
 import { type ExportFile, newExportFile, PHOTOS_GONE } from './exportFile';
@@ -17,6 +20,7 @@ const [MOST_FEATURES, MOST_PHOTOS] = [500, 1000];
 /** The printer takes all photos at once, so they share this many pixels however many they are. */
 const PHOTO_PIXELS = 60e6;
 const LONGEST_SIDE_PX = 800;
+const PHOTOS_AT_ONCE = 4;
 /** The closest that the overview comes to features with no sheet under them. */
 const BARE_METRES_PER_POINT = 0.05;
 
@@ -43,8 +47,9 @@ export async function writeReport(
   }
 
   const file = await newExportFile(files, `${layer.name} report`, 'pdf');
-  const scratch = `${file.path}.jpg`;
-  async function takePicture(): Promise<string> {
+  async function inBase64(draw: (path: string) => Promise<unknown>): Promise<string> {
+    const scratch = `${SCRATCH}/${device.newId()}.jpg`;
+    await draw(scratch);
     const base64 = await files.readBase64(scratch, 0, (await files.size(scratch)) ?? 0);
     await files.remove(scratch);
     return base64;
@@ -67,28 +72,24 @@ export async function writeReport(
 
   if (sheet) {
     const { tilesPath, pyramid } = sheet.frame;
-    const paths = { tiles: tilesPath, target: scratch };
-    await engine.run(
-      'drawSheet',
-      { view, pyramid, bbox: sheet.frame.sheet.bbox },
-      { signal, paths },
+    const input = { view, pyramid, bbox: sheet.frame.sheet.bbox };
+    const picture = await inBase64((target) =>
+      engine.run('drawSheet', input, { signal, paths: { tiles: tilesPath, target } }),
     );
-    report.sheet = { name: sheet.mapName, picture: await takePicture() };
+    report.sheet = { name: sheet.mapName, picture };
   }
   const sidePx = Math.min(LONGEST_SIDE_PX, Math.floor(Math.sqrt(PHOTO_PIXELS / photos.length)));
-  for (const [index, photo] of photos.entries()) {
+  const shrunk = { format: 'jpg', sizeFor: (size: Size) => scaled(size, sidePx, 1) } as const;
+  await pLimit(PHOTOS_AT_ONCE).map(photos, async (photo, index) => {
     await pause();
     progress((index + 1) / (photos.length + 2));
     try {
-      await redrawInto(platform, files.uri(photo.localPath), scratch, {
-        format: 'jpg',
-        sizeFor: (size) => scaled(size, sidePx, 1),
-      });
-      report.pictures.set(photo, await takePicture());
+      const uri = files.uri(photo.localPath);
+      report.pictures.set(photo, await inBase64((path) => redrawInto(platform, uri, path, shrunk)));
     } catch {
       file.warnings = [PHOTOS_GONE];
     }
-  }
+  });
 
   const printed = await printer.toPdf(reportHtml(report), paper, file.path);
   await pause();

@@ -76,6 +76,16 @@ describe('a surveyor’s file in State Plane feet', () => {
   });
 });
 
+test('a bare list of WKT keeps its commas', async () => {
+  const { features } = await bring(
+    'LINESTRING Z (1 2 3, 4 5 6)\nGEOMETRYCOLLECTION (POINT EMPTY, MULTIPOINT ((1 2), (3 4)))',
+  );
+  expect(features.map(({ geometry }) => `${geometry.type} ${geometry.coordinates}`)).toEqual([
+    'LineString 1,2,3,4,5,6',
+    'MultiPoint 1,2,3,4',
+  ]);
+});
+
 test('nothing is placed by a guess', async () => {
   expect(await bring('lon,lat\n565210.3,4184173.2')).toMatchObject({
     asked: ['needs-crs'],
@@ -93,6 +103,7 @@ test('nothing is placed by a guess', async () => {
     asked: ['needs-crs'],
     features: [],
   });
+  expect((await bring('country,1990,2000\nA,1.5,2.5')).features).toEqual([]);
   await expect(
     bring('Zone,Easting,Northing\n10T,450000,4940000\n11T,450000,4940000'),
   ).rejects.toThrow('zones 10, 11');

@@ -120,6 +120,9 @@ function byNumbers(rows: string[][]): Layout | undefined {
   const layout = startingAt(rows, dataRow, null, false);
   if (layout.headerRow >= 0) return layout;
   const below = rows.slice(dataRow, dataRow + 50).filter(filled);
+  const isYear = (cell: string) => /^(19|20)\d\d$/.test(cell);
+  if (rows[dataRow]!.filter(isCoordinate).every(isYear))
+    return { ...layout, headerRow: dataRow, firstRow: dataRow + 1 };
   return { ...layout, columns: guessColumns(rows[dataRow]!, below) };
 }
 

@@ -8,6 +8,8 @@ import { type Layout, LAYOUT_FINDERS } from './layout';
 /** The comma is last of the real ones, because it may be the decimal mark. */
 const DELIMITERS = ['\t', ';', '|', ',', ' '];
 const SAMPLE_ROWS = 300;
+/** A list of unquoted geometries, perhaps under a one-word header. Their commas are their own. */
+const BARE_WKT = /^\s*(\w+\n)?[A-Z ]+\([-+.,()\dA-Z ]*\)(\n|$)/;
 /** A row that has two numbers side by side before any other delimiter. */
 const SPACED_NUMBERS = /^ *([^\s,;|(]+ +){0,3}-?\d[\d.]{3,} +-?\d[\d.]{3,}( [^\n;|\t]*)?$/gm;
 
@@ -28,6 +30,7 @@ function regularRows({ rows, errors }: ReturnType<typeof split>): number {
 function delimiterOf(text: string): string {
   // Enough for the first rows, unless they hold outlines.
   const head = text.slice(0, text.indexOf('\n', 100_000) + 1 || undefined);
+  if (BARE_WKT.test(head)) return '\t';
   const scores = DELIMITERS.map((delimiter) => {
     if (delimiter === ' ') return Math.min(head.match(SPACED_NUMBERS)?.length ?? 0, SAMPLE_ROWS);
     const score = regularRows(split(head, delimiter, SAMPLE_ROWS));
