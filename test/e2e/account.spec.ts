@@ -44,6 +44,7 @@ test('a user makes an account, then signs in with a password, a code and a new p
   await typeCode();
   await expect(app.text(`Signed in as ${email}.`)).toBeVisible();
   expect((await backEnd.server.auth.getUserByEmail(email)).emailVerified).toBe(true);
+  await app.button('No backup').click();
   await app.launch();
   await signOut();
 
@@ -82,7 +83,7 @@ test('a user makes an account, then signs in with a password, a code and a new p
     await app.button('Send code').click();
     await typeCode();
     await signOut();
-    await backEnd.signInAs({ email, password: 'second password' });
+    await backEnd.signInAs({ email, password: 'second password' }, page, null);
   });
 });
 

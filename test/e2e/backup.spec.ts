@@ -1,12 +1,16 @@
 import { appOn } from './support/app';
 import { expect, test } from './support/backEnd';
 
-test('photos taken offline upload when the network returns, and appear on a new phone', async ({ app, backEnd, browser }) => {
+test('photos taken offline upload when the network returns, and appear on a new phone', async ({
+  app,
+  page,
+  backEnd,
+  browser,
+}) => {
   await app.launch();
   const user = await backEnd.signIn({}, 'Turn on backup');
   await app.turn('phone', { network: 'off' });
-  await app.tab('Data').click();
-  await app.button('Open the map').click();
+  await page.goto('/map');
   await expect(app.text('My position')).toBeVisible();
   await app.button('Placemark').click();
   await app.field('Name').fill('Culvert 14');
@@ -25,10 +29,10 @@ test('photos taken offline upload when the network returns, and appear on a new 
   await app.turn('phone', { network: 'mobile' });
   await expect(app.text('Everything is backed up')).toBeVisible({ timeout: 60_000 });
 
-  const page = await browser.newPage();
-  const fresh = appOn(page);
+  const newPhone = await browser.newPage();
+  const fresh = appOn(newPhone);
   await fresh.launch();
-  await backEnd.signInAs(user, page, null);
+  await backEnd.signInAs(user, newPhone, null);
   await expect(fresh.text('Back up your work?')).toBeVisible();
   await fresh.look('backup-question');
   await fresh.button('Turn on backup').click();
@@ -36,5 +40,5 @@ test('photos taken offline upload when the network returns, and appear on a new 
   await fresh.button('Placemarks 1 point · 1 photo').click({ timeout: 60_000 });
   await fresh.button(/^Culvert 14/).click();
   await expect(fresh.button('Photo 1').locator('img')).toHaveJSProperty('naturalWidth', 900);
-  await page.close();
+  await newPhone.close();
 });

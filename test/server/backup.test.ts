@@ -1,6 +1,14 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { downloadPhoto, MAX_ACCOUNT_BYTES, MAX_FILE_BYTES, pullBackup, pushBackup, removePhoto, uploadPhoto } from '@core/api/backup';
+import {
+  downloadPhoto,
+  MAX_ACCOUNT_BYTES,
+  MAX_FILE_BYTES,
+  pullBackup,
+  pushBackup,
+  removePhoto,
+  uploadPhoto,
+} from '@core/api/backup';
 
 import { backupOf } from '../../functions/src/backup/documents';
 import { firestorePhotos } from '../../functions/src/backup/firestorePhotos';
@@ -11,7 +19,11 @@ import { launchPhone } from './support/backupPhone';
 const PHOTO = new Uint8Array(randomBytes(100));
 const photo = { id: '__photo__' };
 const everything = { after: 0, except: null };
-const pushOf = (record, after = 0) => ({ after, pushId: randomUUID(), items: [{ kind: 'feature' as const, id: 'culvert', record, pictures: record ? [photo.id] : [] }] });
+const pushOf = (record, after = 0) => ({
+  after,
+  pushId: randomUUID(),
+  items: [{ kind: 'feature' as const, id: 'culvert', record, pictures: record ? [photo.id] : [] }],
+});
 
 test('every endpoint needs a live token', async () => {
   await expectGuarded(pullBackup, everything);
@@ -47,7 +59,9 @@ test('a phone that has not seen the latest revision cannot push, nor remove a ph
 
 test('a photo and an account have their limits, and a full account can still delete', async () => {
   const user = await newUser();
-  await expect(user.call(uploadPhoto, photo, new Uint8Array(MAX_FILE_BYTES + 1))).rejects.toMatchObject({ kind: 'tooLarge' });
+  await expect(
+    user.call(uploadPhoto, photo, new Uint8Array(MAX_FILE_BYTES + 1)),
+  ).rejects.toMatchObject({ kind: 'tooLarge' });
   await user.call(pushBackup, pushOf('mine'));
   await backupOf(server.db, user.id).head.update({ bytes: MAX_ACCOUNT_BYTES - 99 });
   await expect(user.call(uploadPhoto, photo, PHOTO)).rejects.toThrow('Your backup is full');
@@ -65,15 +79,25 @@ test('the production store keeps a photo larger than a document, and removes all
 
 test('a backup and a phone’s queue in format 1 open', async () => {
   const user = await newUser();
-  for (const [id, text] of Object.entries(sample.files)) await user.call(uploadPhoto, { id }, Buffer.from(text));
+  for (const [id, text] of Object.entries(sample.files))
+    await user.call(uploadPhoto, { id }, Buffer.from(text));
   await user.call(pushBackup, { after: 0, pushId: 'sample', items: sample.items });
   const blank = await launchPhone();
   await blank.signIn(user, {});
-  for (const [key, text] of Object.entries(sample.records)) blank.platform.keyValue.stored.set(key.replace('USER', user.id), text.replace('USER', user.id));
+  for (const [key, text] of Object.entries(sample.records))
+    blank.platform.keyValue.stored.set(key.replace('USER', user.id), text.replace('USER', user.id));
 
   const phone = await launchPhone(blank);
   await phone.sync();
-  expect(await phone.work()).toEqual({ 'Culvert 1': { note: 'Half blocked', photos: [btoa('photo')] } });
-  expect(await phone.tracks.segments('walk')).toEqual([[{ lon: 8, lat: 47, ele: 400, t: 1000, acc: 5 }], [{ lon: 8.1, lat: 47.1 }]]);
-  expect((await user.call(pullBackup, everything)).items.at(-1)).toMatchObject({ id: 'old', record: null });
+  expect(await phone.work()).toEqual({
+    'Culvert 1': { note: 'Half blocked', photos: [btoa('photo')] },
+  });
+  expect(await phone.tracks.segments('walk')).toEqual([
+    [{ lon: 8, lat: 47, ele: 400, t: 1000, acc: 5 }],
+    [{ lon: 8.1, lat: 47.1 }],
+  ]);
+  expect((await user.call(pullBackup, everything)).items.at(-1)).toMatchObject({
+    id: 'old',
+    record: null,
+  });
 });

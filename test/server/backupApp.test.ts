@@ -16,7 +16,8 @@ import { launchPhone, phoneOf } from './support/backupPhone';
 
 const storedFiles = async ({ id }) => (await backupOf(server.db, id).files.get()).size;
 const storedItems = async (user) => (await user.call(pullBackup, { after: 0, except: null })).items;
-const setNote = async (phone, name, note) => phone.features.update((await phone.named(name)).id, (feature) => ({ ...feature, note }));
+const setNote = async (phone, name, note) =>
+  phone.features.update((await phone.named(name)).id, (feature) => ({ ...feature, note }));
 const remove = async (phone, name) => {
   const { id } = await phone.named(name);
   return phone.features.change(() => ({ remove: [id] }));
@@ -45,21 +46,39 @@ test('nothing leaves the phone before the user agrees, off Wi-Fi if they say so,
   await phone.signIn(second);
   await phone.features.add({ name: 'Gate', geometry: { type: 'Point', coordinates: [1, 2] } });
   await phone.sync();
-  expect((await storedItems(second)).map(({ record }) => JSON.parse(record).data.name)).toEqual(['Placemarks', 'Gate']);
+  expect((await storedItems(second)).map(({ record }) => JSON.parse(record).data.name)).toEqual([
+    'Placemarks',
+    'Gate',
+  ]);
   expect(await storedFiles(second)).toBe(0);
 });
 
 test('a new phone gets back photos, a large polygon, a paused track and symbols', async () => {
   const { user, one, other } = await twoPhones(['Culvert <1> & “é”'], 2);
-  const ring = Array.from({ length: 4000 }, (_, step) => [8 + Math.cos(step / 637), 47 + Math.sin(step / 637)]);
-  const stand = await one.features.add({ name: 'Stand', geometry: { type: 'Polygon', coordinates: [[...ring, ring[0]]] } });
-  const segments = [0, 1].map((part) => ring.slice(part * 10, part * 10 + 9).map(([lon, lat], t) => ({ lon, lat, ele: 400, t })));
+  const ring = Array.from({ length: 4000 }, (_, step) => [
+    8 + Math.cos(step / 637),
+    47 + Math.sin(step / 637),
+  ]);
+  const stand = await one.features.add({
+    name: 'Stand',
+    geometry: { type: 'Polygon', coordinates: [[...ring, ring[0]]] },
+  });
+  const segments = [0, 1].map((part) =>
+    ring.slice(part * 10, part * 10 + 9).map(([lon, lat], t) => ({ lon, lat, ele: 400, t })),
+  );
   const batch = one.tracks.begin();
   const writer = batch.add({ id: 'walk', name: 'Walk' });
   for (const points of segments) await writer.append(points, { startsSegment: true });
   await batch.commit();
   await one.platform.files.write('tmp/symbol', 'picture');
-  const set = { id: 'set', name: 'Signs', ownerId: user.id, createdAt: 1, updatedAt: 1, symbols: [{ id: 'stop', name: 'Stop' }] };
+  const set = {
+    id: 'set',
+    name: 'Signs',
+    ownerId: user.id,
+    createdAt: 1,
+    updatedAt: 1,
+    symbols: [{ id: 'stop', name: 'Stop' }],
+  };
   await one.importData((into) => into.addSymbolSet(set, () => 'tmp/symbol'));
 
   await one.sync();
@@ -73,7 +92,12 @@ test('a new phone gets back photos, a large polygon, a paused track and symbols'
   await one.tracks.rename('walk', 'Morning');
   await other.tracks.rename('walk', 'Boundary');
   for (const phone of [one, other, one]) await phone.sync();
-  expect((await one.tracks.list()).map(({ name, pointCount }) => [name, pointCount]).sort()).toEqual([['Boundary (conflicting copy)', 18], ['Morning', 18]]);
+  expect(
+    (await one.tracks.list()).map(({ name, pointCount }) => [name, pointCount]).sort(),
+  ).toEqual([
+    ['Boundary (conflicting copy)', 18],
+    ['Morning', 18],
+  ]);
   await one.tracks.remove('walk');
   for (const phone of [one, other]) await phone.sync();
   expect(await other.tracks.list()).toHaveLength(1);
@@ -83,7 +107,9 @@ test('deletions carry over, through a restart too, unless they were undone or th
   const { user, one: before, other } = await twoPhones(['Deleted', 'Undone', 'Edited'], 1);
   const { Undone, Edited } = await before.work();
   await remove(before, 'Deleted');
-  await (await remove(before, 'Undone'))();
+  await (
+    await remove(before, 'Undone')
+  )();
   await remove(before, 'Edited');
   await setNote(other, 'Edited', 'Still there');
 
@@ -112,7 +138,10 @@ test('where both phones changed a feature both versions are kept, and a layer wi
   }
 
   await one.layers.remove(layerId);
-  await other.features.add({ name: 'New', geometry: { type: 'Point', coordinates: [1, 2] } }, layerId);
+  await other.features.add(
+    { name: 'New', geometry: { type: 'Point', coordinates: [1, 2] } },
+    layerId,
+  );
   for (const phone of [one, other, one]) await phone.sync();
   for (const phone of [one, other]) expect(Object.keys(await phone.work())).toEqual(['New']);
 });
@@ -125,7 +154,10 @@ test('a bad photo holds up neither the other photos nor its own placemark, which
   await other.sync();
 
   expect(setbacks).toMatchObject([{ name: 'Bad', message: expect.stringContaining('20 MB') }]);
-  expect([(await one.named('Bad')).syncState, (await one.named('Good')).syncState]).toEqual(['local', 'synced']);
+  expect([(await one.named('Bad')).syncState, (await one.named('Good')).syncState]).toEqual([
+    'local',
+    'synced',
+  ]);
   const { Bad, Good } = await one.work();
   expect(await other.work()).toEqual({ Good, Bad: { note: '', photos: [Bad.photos[1]] } });
 });
@@ -139,7 +171,10 @@ test('with a third of requests failing and a restart midway, 200 photos arrive e
     tally.all++;
     if (luck < 1 / 3) tally.failed++;
     if (luck < 1 / 6) return response.writeHead(503).end();
-    const headers = { authorization: request.headers.authorization, 'content-type': request.headers['content-type'] };
+    const headers = {
+      authorization: request.headers.authorization,
+      'content-type': request.headers['content-type'],
+    };
     const reply = await fetch(FUNCTIONS_URL + request.url, { method: 'POST', headers, body });
     const answer = Buffer.from(await reply.arrayBuffer());
     if (luck < 1 / 3) response.destroy();
@@ -149,12 +184,19 @@ test('with a third of requests failing and a restart midway, 200 photos arrive e
 
   const user = await newUser();
   const inStoreBefore = (await readdir(PHOTO_FOLDER)).length;
-  let phone = await launchPhone(undefined, { ...newBackEnd(), functionsUrl: `http://127.0.0.1:${flaky.address().port}` });
+  let phone = await launchPhone(undefined, {
+    ...newBackEnd(),
+    functionsUrl: `http://127.0.0.1:${flaky.address().port}`,
+  });
   await phone.signIn(user);
-  await phone.addPoints(Array.from({ length: 20 }, (_, index) => `Plot ${index}`), 10);
+  await phone.addPoints(
+    Array.from({ length: 20 }, (_, index) => `Plot ${index}`),
+    10,
+  );
 
   phone.connect(true);
-  while ((await storedFiles(user)) < 60) await Promise.race([phone.backup.runNow(), once(flaky, 'request')]);
+  while ((await storedFiles(user)) < 60)
+    await Promise.race([phone.backup.runNow(), once(flaky, 'request')]);
   phone = await launchPhone(phone);
   expect((await phone.backup.countWaiting(user.id)).photo).toBeGreaterThan(50);
   phone.connect(true);

@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import { useState } from 'react';
 
 import { useApp } from '@features/shell/appContext';
@@ -14,7 +15,9 @@ export function BackupPrompts() {
   const standing = useStanding();
   // An answer that cannot be stored must still close the sheet.
   const [answeredFor, setAnsweredFor] = useState<string>();
-  if (!standing || standing.enabled !== null || answeredFor === standing.user.id) return null;
+  // Someone who signed in on the way to a purchase is left to finish it first.
+  const atHome = useSegments()[0] === '(tabs)';
+  if (!atHome || !standing || standing.enabled !== null || answeredFor === standing.user.id) return null;
 
   const answer = (enabled: boolean) => () => {
     setAnsweredFor(standing.user.id);
@@ -29,7 +32,9 @@ export function BackupPrompts() {
   return (
     <Sheet sticky title="Back up your work?" onClose={answer(false)} footer={buttons}>
       <Text>
-        Your layers, placemarks, photos and tracks are copied to the account of {standing.user.email}, and whatever it already holds is restored to this phone. Maps are not copied.
+        Your layers, placemarks, photos and tracks are copied to the account of{' '}
+        {standing.user.email}, and whatever it already holds is restored to this phone. Maps are not
+        copied.
       </Text>
       <Text tone="muted">You can turn it off, or keep it to Wi-Fi, in Settings.</Text>
     </Sheet>

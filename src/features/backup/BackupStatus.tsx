@@ -14,10 +14,22 @@ export function BackupStatus({ userId, wifiOnly }: { userId: string; wifiOnly: b
   const { backup, layers } = useApp();
   const { title, detail, failure, canRun, busy } = useBackupStatus(userId, wifiOnly);
   const setbacks = useStore(backup, (state) => state.setbacks);
-  const othersLayers = useStore(layers, (state) => Object.values(state.layers).filter(({ ownerId }) => (ownerId ?? userId) !== userId).length);
-  const faults = failure ? [failure] : [...new Set(setbacks.map(({ name, message }) => `${name}: ${message}`))];
+  const othersLayers = useStore(
+    layers,
+    (state) =>
+      Object.values(state.layers).filter(({ ownerId }) => (ownerId ?? userId) !== userId).length,
+  );
+  const faults = failure
+    ? [failure]
+    : [...new Set(setbacks.map(({ name, message }) => `${name}: ${message}`))];
   return (
-    <ListRow title={title} detail={detail} controls={canRun && <Button kind="outline" label="Sync now" busy={busy} onPress={backup.runNow} />}>
+    <ListRow
+      title={title}
+      detail={detail}
+      controls={
+        canRun && <Button kind="outline" label="Sync now" busy={busy} onPress={backup.runNow} />
+      }
+    >
       {faults.slice(0, MOST_SETBACKS_SHOWN).map((fault) => (
         <Text key={fault} kind="small" tone="danger">
           {fault}

@@ -9,7 +9,11 @@ import { useApp } from '@features/shell/appContext';
 /** Such as "2 features, 5 photos"; empty when nothing waits, and null until it is counted. */
 function useWaiting(userId: string): string | null {
   const { backup, layers, tracks, symbolSets, notices } = useApp();
-  const [layerState, trackState, setState] = [useStore(layers), useStore(tracks), useStore(symbolSets)];
+  const [layerState, trackState, setState] = [
+    useStore(layers),
+    useStore(tracks),
+    useStore(symbolSets),
+  ];
   const focused = useIsFocused();
   const [waiting, setWaiting] = useState<string | null>(null);
   useEffect(() => {

@@ -6,19 +6,20 @@ import { expect, test as base } from './app';
 
 function backEndFor(page: Page) {
   const server = devServer();
-  /** Signs a launched app in, past the screens. */
-  async function signInAs({ email, password }, on = page) {
+  /** Signs a launched app in, past the screens, and answers the question about backup. */
+  async function signInAs({ email, password }, on = page, backup: string | null = 'No backup') {
     const profile = on.waitForResponse((reply) => reply.url().endsWith('/account/profile'));
     await on.evaluate((login) => globalThis.signIn(...login), [email, password]);
     await profile;
+    if (backup) await on.getByRole('button', { name: backup }).click();
   }
   return {
     server,
     signInAs,
     /** The same, as a fresh user. */
-    async signIn(options?: TestAccountOptions) {
+    async signIn(options?: TestAccountOptions, backup?: string) {
       const user = await createTestAccount(server, options);
-      await signInAs(user);
+      await signInAs(user, page, backup);
       return user;
     },
   };

@@ -8,8 +8,10 @@ import { newBackEnd } from '.';
 /** The whole app on the emulators, offline except while `sync` runs. */
 export async function launchPhone(before?, backEnd = before?.platform.backEnd ?? newBackEnd()) {
   const platform = { ...testPlatform(), backEnd };
-  for (const store of ['files', 'keyValue']) before?.platform[store].stored.forEach((value, key) => platform[store].stored.set(key, value));
-  const connect = (online, wifi = online) => platform.phone.setState({ connection: { online, wifi } });
+  for (const store of ['files', 'keyValue'])
+    before?.platform[store].stored.forEach((value, key) => platform[store].stored.set(key, value));
+  const connect = (online, wifi = online) =>
+    platform.phone.setState({ connection: { online, wifi } });
   before?.connect(false);
   connect(false);
   const app = await openApp(platform);
@@ -40,17 +42,28 @@ export async function launchPhone(before?, backEnd = before?.platform.backEnd ??
           const photos = [];
           while (photos.length < photosEach) {
             await platform.files.write('tmp/photo', randomBytes(2000));
-            photos.push(await batch.addPhoto('tmp/photo', { format: 'jpg', width: 4, height: 3, takenAt: 1 }));
+            photos.push(
+              await batch.addPhoto('tmp/photo', { format: 'jpg', width: 4, height: 3, takenAt: 1 }),
+            );
           }
-          batch.addFeatures(layer.id, [{ id: randomUUID(), name, photos, geometry: { type: 'Point', coordinates: [8, 47] } }]);
+          batch.addFeatures(layer.id, [
+            { id: randomUUID(), name, photos, geometry: { type: 'Point', coordinates: [8, 47] } },
+          ]);
         }
       }),
-    named: async (name) => (await app.features.search(name, 99)).find((each) => each.name === name)!,
+    named: async (name) =>
+      (await app.features.search(name, 99)).find((each) => each.name === name)!,
     /** Each feature's note and the bytes of its photos, by name. */
     async work() {
-      const features = await Promise.all(Object.keys(app.layers.getState().layers).map(app.features.load));
+      const features = await Promise.all(
+        Object.keys(app.layers.getState().layers).map(app.features.load),
+      );
       const bytes = ({ localPath }) => platform.files.stored.get(localPath)?.toString('base64');
-      return Object.fromEntries(features.flat().map(({ name, note, photos }) => [name, { note, photos: photos.map(bytes) }]));
+      return Object.fromEntries(
+        features
+          .flat()
+          .map(({ name, note, photos }) => [name, { note, photos: photos.map(bytes) }]),
+      );
     },
   };
 }
