@@ -27,7 +27,13 @@ async function tileMap(
   crew: Hand[],
 ): Promise<TileMap['result']> {
   const { format, raster } = await openRaster(file, input);
-  const { picture, preview } = raster;
+  const { preview } = raster;
+  // Each reader of a PDF holds the whole parsed page, which takes the memory of two workers.
+  const affordable = format === 'pdf' ? Math.ceil(crew.length / 2) : crew.length;
+  const picture = {
+    ...raster.picture,
+    maxReaders: Math.min(raster.picture.maxReaders, affordable),
+  };
   const described = describe(raster);
   const grid = gridOf(raster);
   if (!Number.isFinite(grid.pixelSide)) throw new UserError(NEAR_POLE);
@@ -78,7 +84,7 @@ async function tileMap(
   }
 
   // Those who make the preview turn to the rest only then, which leaves the bridge to it.
-  const previewers = crew.slice(0, preview?.maxReaders ?? 0);
+  const previewers = crew.slice(0, Math.min(preview?.maxReaders ?? 0, affordable));
   const previewing = preview && writePreview(preview, previewers);
   const whenFree = crew.map(async (hand) => {
     if (previewers.includes(hand)) await previewing;

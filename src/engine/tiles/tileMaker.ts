@@ -1,3 +1,4 @@
+import { release } from '@engine/bytes';
 import type { Bytes } from '@engine/job';
 import { createKernels } from '@engine/kernels/kernels';
 
@@ -75,8 +76,9 @@ export async function createTileMaker(
         if (quarter) areas.quarter.set(quarter);
         else areas.quarter.fill(0);
         run.placeQuarter(areas.quarter.byteOffset, place, tile, size);
-        if (quarter && spare.length < MOST_SPARE) spare.push(quarter);
+        if (quarter) spare.push(quarter);
       }
+      spare.splice(MOST_SPARE).forEach(release);
       return finish();
     },
   };
