@@ -12,7 +12,7 @@ import type { Layer, LayerSymbol } from '@core/model/layer';
 import { SYMBOL_PX } from '@core/model/symbolSet';
 
 import { fitCamera } from './camera';
-import { LABEL_FONT, labelText } from './labels';
+import { LABEL_FONTS, labelText } from './labels';
 import type { Overlay, OverlayLayer } from './overlay';
 
 /** A shape's box of 24 is this wide in its image. */
@@ -154,8 +154,7 @@ export function featureLayers(
     minzoom: labelsFromZoom,
     layout: {
       'text-field': ['get', 'label'],
-      // On a phone, any list that starts with text is taken for an expression.
-      'text-font': ['literal', [LABEL_FONT]],
+      'text-font': LABEL_FONTS,
       'text-size': 14,
       ...(geometryType === 'line' && { 'symbol-placement': 'line', 'text-offset': [0, -1] }),
       ...(geometryType === 'point' && {

@@ -8,7 +8,7 @@ import { travel } from '@core/geo/sphere';
 import type { FenceShape } from '@core/model/geofence';
 
 import { MAX_ZOOM, metresPerPoint } from './camera';
-import { LABEL_FONT, labelText } from './labels';
+import { LABEL_FONTS, labelText } from './labels';
 import type { Overlay, OverlayLayer } from './overlay';
 
 /** Magenta, as charts mark restricted areas. It shows on paper and on the dark world outline. */
@@ -78,7 +78,7 @@ export function fenceLayers(
       minzoom: 13,
       layout: {
         'text-field': ['get', 'label'],
-        'text-font': [LABEL_FONT],
+        'text-font': LABEL_FONTS,
         'text-size': 13,
         'text-anchor': 'top',
         'text-offset': [0, 0.4],

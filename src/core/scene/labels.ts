@@ -1,6 +1,10 @@
+import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
+
 /** Holds every range of the label font. A new font takes a new folder. */
 export const GLYPHS_FOLDER = 'glyphs';
 export const LABEL_FONT = 'NotoSans1';
+/** On a phone, any list that starts with text is taken for an expression. */
+export const LABEL_FONTS: ExpressionSpecification = ['literal', [LABEL_FONT]];
 
 export const glyphsUrl = (folderUri: string): string => `${folderUri}/{fontstack}/{range}.pbf`;
 
