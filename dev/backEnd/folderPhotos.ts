@@ -8,7 +8,11 @@ import type { PhotoStore } from '@core/backup/photoStore';
 import { portOf } from '../ports';
 import type { Stop } from './listen';
 
-export const PHOTO_FOLDER = path.join(tmpdir(), `backsight-photos-${portOf('app')}`);
+// The Functions emulator has a temporary folder of its own, so it is handed this one.
+export const PHOTO_FOLDER = (process.env.BACKSIGHT_PHOTOS ??= path.join(
+  tmpdir(),
+  `backsight-photos-${portOf('app')}`,
+));
 
 const fileOf = (id: string) => path.join(PHOTO_FOLDER, id);
 

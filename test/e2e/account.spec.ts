@@ -143,6 +143,7 @@ test('an upgrade to Pro unlocks its tools, holds offline after a restart, and en
     await expect(app.text('Your payment is pending.')).toBeVisible();
     await app.look('checkout-pending');
     await app.launch();
+    await app.button('No backup').click();
     await app.button('Not now').click();
     await till.change(await lastSale(), { state: 'paid' });
     await expect(app.text('Your payment for Backsight Pro went through.')).toBeVisible();
