@@ -1,4 +1,7 @@
-import { placeAt } from '../fixtures/tracks/walks';
+import { lineLengthM } from '@core/geo/measure';
+import { placeOf } from '@core/model/track';
+
+import { noisyWalk, PATHS, placeAt } from '../fixtures/tracks/walks';
 import { holdTheClock, launchWalker, settle } from '../support/walker';
 
 holdTheClock();
@@ -102,6 +105,40 @@ test('it goes on, in a new segment, when the clock is set back', async () => {
     await settle();
   }
   expect(await finished(app)).toMatchObject({ distanceM: 99, lengths: [51, 50] });
+});
+
+test.each([1.4, 0.8])(
+  'the points of a noisy walk at %s m/s add up to the distance shown',
+  async (speedMps) => {
+    for (const [seed, path] of Object.values(PATHS).entries()) {
+      const app = await recording();
+      const walk = noisyWalk({ seed: seed + 1, seconds: 600, speedMps, withSpeed: true, path });
+      const fixes = walk.map((fix, second) => ({ ...fix, time: Date.now() + 1000 * second }));
+      jest.advanceTimersByTime(600_000);
+      await app.gps.sendBatch(fixes);
+      const { distanceM, segments } = await finished(app);
+      expect(Math.abs(lineLengthM(segments[0].map(placeOf)) / distanceM - 1)).toBeLessThan(0.05);
+    }
+  },
+);
+
+test('a followed line outlasts a kill, on the same leg of an out and back, until it is stopped', async () => {
+  const killed = await launchWalker();
+  await killed.walk(0, 0);
+  killed.following.start('Spur', [placeAt(0), placeAt(300), placeAt(0)]);
+  for (const metres of [100, 200, 300, 250, 200]) await killed.walk(metres, metres);
+  await settle();
+
+  const app = await launchWalker({ after: killed });
+  await app.walk(190, 190);
+  expect(app.following.getState()).toMatchObject({
+    name: 'Spur',
+    progress: { remainingM: expect.closeTo(190, 0) },
+  });
+  app.following.stop();
+  await settle();
+  expect((await launchWalker({ after: app })).following.getState().route).toBeNull();
+  expect(await app.records.keys('following')).toEqual([]);
 });
 
 test('a track with no points is not kept', async () => {

@@ -26,6 +26,8 @@ export const trackSchema = z.object({
   ownerId: z.string().nullable().default(null),
   colour: symbolSchema.shape.color.nullable().default(null),
   state: z.enum(['recording', 'paused', 'done']).default('done'),
+  /** Its points are raw fixes, not a file's. */
+  recorded: z.boolean().optional(),
   /** Neither of these counts a pause. */
   distanceM: z.number().default(0),
   durationS: z.number().default(0),

@@ -2,6 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import type { LonLat } from '@core/geo/types';
 import { createRoute, type Progress, type Route } from '@core/tracks/route';
+import { createFollowedLine } from '@data/tracks/followedLine';
+import type { Base } from '@state/base';
 import type { Position } from '@state/position';
 
 interface State {
@@ -11,36 +13,67 @@ interface State {
   progress: Progress | null;
 }
 
-/** The line that the user is following, and how far along it they are. */
-export function createFollowing({ position }: Position) {
-  const store = createStore<State>(() => ({ name: '', route: null, progress: null }));
+/** How far they have come is stored at these steps, to tell the way out from the way back. */
+const NOTED_EVERY_M = 25;
 
-  function take(route: Route | null, reachedM?: number): void {
+/** The line that the user is following, and how far along it they are. It outlasts a restart. */
+export function createFollowing({ position, records, notices }: Base & Position) {
+  const store = createStore<State>(() => ({ name: '', route: null, progress: null }));
+  const kept = createFollowedLine(records);
+  let [reachedM, notedM] = [0, 0];
+
+  function locate({ name, route }: Omit<State, 'progress'>): void {
     const at = position.getState().fix?.at;
-    store.setState({ route, progress: route && at ? route.locate(at, reachedM) : null });
+    const progress = route && at ? route.locate(at, reachedM) : null;
+    reachedM = progress?.reachedM ?? reachedM;
+    store.setState({ name, route, progress });
+  }
+
+  function show(name: string, line: readonly LonLat[], fromM = 0): void {
+    const route = createRoute(line);
+    reachedM = notedM = fromM;
+    locate({ name, route });
+  }
+
+  function follow(name: string, line: readonly LonLat[]): void {
+    show(name, line);
+    void notices.attempt(() => kept.save(name, line));
   }
 
   function reverse(): void {
-    const { route } = store.getState();
-    if (route) take(createRoute([...route.line].reverse()));
+    const { name, route } = store.getState();
+    if (route) follow(name, [...route.line].reverse());
   }
 
   position.subscribe(({ fix }, before) => {
-    const { route, progress } = store.getState();
-    if (route && fix !== before.fix) take(route, progress?.reachedM);
+    if (!store.getState().route || fix === before.fix) return;
+    locate(store.getState());
+    if (reachedM - notedM < NOTED_EVERY_M) return;
+    notedM = reachedM;
+    // An earlier note will do, and a full disk is not worth a toast at every step.
+    kept.noteReached(reachedM).catch(() => {});
+  });
+
+  void notices.attempt(async () => {
+    const found = await kept.load();
+    if (found && store.getState() === store.getInitialState())
+      show(found.name, found.line, found.reachedM);
   });
 
   return {
     ...store,
     reverse,
-    stop: () => take(null),
+
+    stop(): void {
+      locate({ name: '', route: null });
+      void notices.attempt(kept.clear);
+    },
 
     /** Heads for the further end, so that a track just walked is followed back. */
     start(name: string, line: readonly LonLat[]): void {
-      take(createRoute(line));
-      store.setState({ name });
-      const { progress } = store.getState();
-      if (progress && progress.remainingM < progress.alongM) reverse();
+      const at = position.getState().fix?.at;
+      const place = at && createRoute(line).locate(at);
+      follow(name, place && place.remainingM < place.alongM ? [...line].reverse() : line);
     },
   };
 }

@@ -174,6 +174,7 @@ export async function openRecorder(
           ...times,
           ownerId: ownerId(),
           state: 'paused',
+          recorded: true,
         });
         const empty = { track, key: id, pages: 0, tail: [] };
         await shelf.recording.save(empty);

@@ -4,8 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import { UserError } from '@core/errors';
 import { touched } from '@core/model/stamps';
 import { type NewTrack, type Track, type TrackPoint, trackSchema } from '@core/model/track';
-import { pacer } from '@core/pace';
+import { forEachPaced, pacer } from '@core/pace';
 import { requireName } from '@core/text/names';
+import { smoothedAt } from '@core/tracks/smooth';
 import { createTrackBatch } from '@data/tracks/trackBatch';
 import type { PointsListener, TrackHead, TrackShelf } from '@data/tracks/trackShelf';
 import type { Account } from '@state/account';
@@ -151,11 +152,17 @@ export function createTracks({ platform: { device }, ownerId }: Base & Account, 
     /** Changes only when the points do. */
     pointsKey: (id: string) => heads.get(id)?.key,
 
+    /** A recorded track's are smoothed, so that they add up to the distance that it shows. */
     async segments(id: string): Promise<TrackPoint[][]> {
       const segments: TrackPoint[][] = [];
       await read(id, (points, startsSegment) =>
         startsSegment ? segments.push(points) : segments.at(-1)?.push(...points),
       );
+      if (!heads.get(id)?.track.recorded) return segments;
+      for (const points of segments) {
+        const raw = [...points];
+        await forEachPaced(raw.keys(), (index) => (points[index] = smoothedAt(raw, index)));
+      }
       return segments;
     },
 
