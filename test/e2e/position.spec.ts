@@ -6,6 +6,7 @@ import { lineLengthM } from '@core/geo/measure';
 import { travel } from '@core/geo/sphere';
 
 import { PRACTICE_CENTRE as HERE } from '../../dev/practice/place';
+import { near } from '../support/fieldData';
 import { expect, test } from './support/backEnd';
 import { reopen } from './support/reopen';
 
@@ -206,7 +207,7 @@ test('acceptance 8: an average of 30 fixes is stored with its count and accuracy
   await app.button('Save').click();
 
   await expect(app.button('Average position')).toBeHidden();
-  const [{ feature }] = await (await reopen(page)).features.near(HERE, 0.3);
+  const [{ feature }] = await near(await reopen(page), HERE, 0.3);
   expect(feature).toMatchObject({
     averagedFixes: 30,
     positionSource: 'Test receiver',

@@ -5,32 +5,22 @@ import { buffer } from 'node:stream/consumers';
 
 import { randomLcg } from 'd3-random';
 
-import { pullBackup } from '@core/api/backup';
 import { symbolPath } from '@core/model/symbolSet';
 
 import { PHOTO_FOLDER } from '../../dev/backEnd/folderPhotos';
 import { FUNCTIONS_URL } from '../../dev/backEnd/project';
 import { backupOf } from '../../functions/src/backup/documents';
 import { newBackEnd, newUser, server } from './support';
-import { launchPhone, phoneOf } from './support/backupPhone';
+import {
+  launchPhone,
+  phoneOf,
+  remove,
+  setNote,
+  storedItems,
+  twoPhones,
+} from './support/backupPhone';
 
 const storedFiles = async ({ id }) => (await backupOf(server.db, id).files.get()).size;
-const storedItems = async (user) => (await user.call(pullBackup, { after: 0, except: null })).items;
-const setNote = async (phone, name, note) =>
-  phone.features.update((await phone.named(name)).id, (feature) => ({ ...feature, note }));
-const remove = async (phone, name) => {
-  const { id } = await phone.named(name);
-  return phone.features.change(() => ({ remove: [id] }));
-};
-
-async function twoPhones(names, photosEach) {
-  const user = await newUser();
-  const [one, other] = [await phoneOf(user), await phoneOf(user)];
-  const { layers } = await one.addPoints(names, photosEach);
-  await one.sync();
-  await other.sync();
-  return { user, one, other, layerId: layers[0].id };
-}
 
 test('nothing leaves the phone before the user agrees, off Wi-Fi if they say so, or to another account', async () => {
   const [first, second] = [await newUser(), await newUser()];

@@ -1,3 +1,4 @@
+import { nearby } from '@core/features/nearby';
 import { sortBy } from '@core/sortBy';
 import { openApp } from '@state/app';
 
@@ -24,6 +25,20 @@ export function everything(app) {
   return Promise.all(
     layers.map(async (layer) => ({ ...layer, features: await app.features.load(layer.id) })),
   );
+}
+
+/** What a tap would find, of any layer. */
+export async function near(app, at, withinM) {
+  await everything(app);
+  return Object.values<any>(app.features.getState().contents).flatMap((contents) =>
+    nearby(contents, at, withinM),
+  );
+}
+
+export async function addPhoto({ drafts, features }, id, uri) {
+  drafts.edit(features.get(id));
+  await drafts.addTakenPhoto({ uri });
+  await drafts.save();
 }
 
 /** Sends the app to the background, where it tidies its files, and back. */

@@ -4,7 +4,15 @@ import { circleRing } from '@core/geo/circle';
 
 import { culverts, importCulverts } from '../fixtures/field/culverts';
 import sample from '../fixtures/stored/v1/field-data.json';
-import { everything, launch, photoFiles, point, putAway } from '../support/fieldData';
+import {
+  addPhoto,
+  everything,
+  launch,
+  near,
+  photoFiles,
+  point,
+  putAway,
+} from '../support/fieldData';
 import { testPlatform } from '../support/platform';
 
 const fieldKeys = ({ platform }, part = 'field') =>
@@ -61,8 +69,8 @@ test('a polygon beyond Android’s 2 MB, with a hole and heights, comes back exa
   expect(JSON.stringify([found?.geometry, found?.note]) === JSON.stringify([geometry, note])).toBe(
     true,
   );
-  expect(await reopened.features.near([7, 46], 10)).toEqual([]);
-  expect(await reopened.features.near([7.1, 46], 10)).toMatchObject([{ distanceM: 0 }]);
+  expect(await near(reopened, [7, 46], 10)).toEqual([]);
+  expect(await near(reopened, [7.1, 46], 10)).toMatchObject([{ distanceM: 0 }]);
   await reopened.features.change(() => ({ remove: [id] }));
   expect(fieldKeys(app, '/page/')).toEqual([]);
 });
@@ -107,7 +115,7 @@ test('any run of changes leaves memory, the map’s contents and the disk in agr
         expect(tallies[ids[0]].count + tallies[ids[1]].count).toBe(model.length);
         expect((await stored()).map(line).sort().join()).toBe(lines);
         expect(
-          (await app.features.near([7, 46], Infinity))
+          (await near(app, [7, 46], Infinity))
             .map(({ feature }) => line(feature))
             .sort()
             .join(),
@@ -223,7 +231,7 @@ test('a backup hears of each change, and its marks are no change', async () => {
     heard.push(...changes.map(({ kind, removed }) => (removed ? '-' : '+') + kind)),
   );
   const { id, layerId, updatedAt: outdated } = await app.features.add(point());
-  await app.photos.attach(id, 'view');
+  await addPhoto(app, id, 'view');
   const { updatedAt, photos } = app.features.get(id)!;
 
   await app.fieldSync.mark({ features: [{ id, ifUpdatedAt: outdated, syncState: 'synced' }] });

@@ -4,7 +4,7 @@ import { PlanError } from '@core/plans';
 import { toGround } from '@core/scene/camera';
 
 import { importCulverts } from '../fixtures/field/culverts';
-import { everything, launch, photoFiles, point, putAway } from '../support/fieldData';
+import { addPhoto, everything, launch, photoFiles, point, putAway } from '../support/fieldData';
 
 async function onMap() {
   const app = await launch();
@@ -152,7 +152,7 @@ test('attributes are checked as they are saved, and none is lost by a change of 
 test('undo brings back a feature with its photos, but never overwrites later work', async () => {
   const app = await launch();
   const { id, layerId } = await app.features.add(point());
-  await app.photos.attach(id, 'view');
+  await addPhoto(app, id, 'view');
   const undelete = await app.features.change(() => ({ remove: [id] }));
   expect(photoFiles(app)).toEqual([]);
   await undelete();

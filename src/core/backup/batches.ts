@@ -3,13 +3,20 @@ import { filesOf, type Item, MAX_FILES_IN_PUSH, MAX_ITEMS } from '@core/api/back
 /** Small enough to get through a weak connection before the call times out. */
 const MOST_CHARS = 200_000;
 
-/** Whether one push can carry another item. */
-export function hasRoom(batch: readonly Item[], next: Item): boolean {
-  const all = [...batch, next];
-  const total = (size: (item: Item) => number) => all.reduce((sum, item) => sum + size(item), 0);
-  return (
-    all.length <= MAX_ITEMS &&
-    total((item) => filesOf(item).length) <= MAX_FILES_IN_PUSH &&
-    total(({ record }) => record?.length ?? 0) <= MOST_CHARS
-  );
+/** What one push carries. */
+interface Load {
+  items: number;
+  files: number;
+  chars: number;
 }
+
+export const NO_LOAD: Load = { items: 0, files: 0, chars: 0 };
+
+export const loadWith = ({ items, files, chars }: Load, item: Item): Load => ({
+  items: items + 1,
+  files: files + filesOf(item).length,
+  chars: chars + (item.record?.length ?? 0),
+});
+
+export const fitsOnePush = ({ items, files, chars }: Load): boolean =>
+  items <= MAX_ITEMS && files <= MAX_FILES_IN_PUSH && chars <= MOST_CHARS;

@@ -34,5 +34,6 @@ export const portable = <Data extends { syncState: string; photos?: Feature['pho
 ) => ({
   ...data,
   syncState: undefined,
+  mapId: undefined,
   photos: data.photos?.map((photo) => ({ ...photo, remoteKey: undefined })),
 });

@@ -21,6 +21,10 @@ export const touched = <Item extends { updatedAt: number }>(item: Item, before: 
 export const isNewer = (arrival: { updatedAt: number }, held?: { updatedAt: number }) =>
   !held || arrival.updatedAt > held.updatedAt;
 
+/** Whether a record belongs to an account other than the one that is signed in. */
+export const isAnothers = (held: { ownerId: string | null } | undefined, userId: string | null) =>
+  userId !== null && (held?.ownerId ?? userId) !== userId;
+
 const BOOKKEEPING = new Set(['updatedAt', 'syncState', 'remoteKey']);
 const essence = (value: unknown) =>
   JSON.stringify(value, (key, each: unknown) => (BOOKKEEPING.has(key) ? undefined : each));

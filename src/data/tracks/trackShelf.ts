@@ -108,8 +108,9 @@ export function createTrackShelf(records: Records) {
     liftVoid,
 
     /** Every finished track, once what a kill left half done has been cleared up. */
-    async load(): Promise<TrackHead[]> {
-      for (const mark of await records.keys(VOID)) await erase(keyIn(mark));
+    async load(hasReceipt: (batchId: string) => boolean): Promise<TrackHead[]> {
+      for (const prefix of (await records.keys(VOID)).map(keyIn))
+        await (hasReceipt(prefix) ? liftVoid(prefix) : erase(prefix));
       const stored = await records.readAll(HEAD, headSchema);
       const replaced = new Set(stored.map(({ replaces }) => replaces));
       for (const { key } of stored) if (replaced.has(key)) await erase(key);

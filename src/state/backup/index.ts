@@ -59,13 +59,18 @@ export async function openBackup(stores: Stores) {
     const deleted = changes.flatMap(({ kind, id, removed }) =>
       removed && kind !== 'photo' ? { kind, id } : [],
     );
-    // Whose they were is no longer known, and a backup ignores the deletion of what it never had.
-    for (const [userId, { revision, openPushId }] of Object.entries(
-      standings.getState().accounts,
-    )) {
-      if (revision > 0 || openPushId) void notices.attempt(() => deletions.note(userId, deleted));
-    }
+    if (deleted.length) void notices.attempt(() => noteDeletions(deleted));
     nudge();
+  }
+
+  /** Only its owner deletes from a backup, which ignores the deletion of what it never had. */
+  async function noteDeletions(deleted: ItemName[]): Promise<void> {
+    const deleter = ownerId();
+    for (const [userId, standing] of Object.entries(standings.getState().accounts)) {
+      if (!standing.revision && !standing.openPushId) continue;
+      if (userId === deleter) await deletions.note(userId, deleted);
+      else if (!standing.hasGaps) await saveStanding(userId, { hasGaps: true });
+    }
   }
 
   session.subscribe(({ user }, before) => {
@@ -75,6 +80,10 @@ export async function openBackup(stores: Stores) {
   for (const store of [session, connection, standings]) store.subscribe(followConditions);
   stores.fieldSync.onChange(noteChanges);
   stores.tracks.onChange(noteChanges);
+  // A run may have stopped for the sake of the feature in the editor.
+  stores.drafts.subscribe(({ draft }, before) => {
+    if (!draft && before.draft?.isNew === false && runner.getState().failure) void runner.runNow();
+  });
   platform.device.watchForeground((inFront) => inFront && nudge());
 
   const backup = {

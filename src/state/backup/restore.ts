@@ -1,110 +1,81 @@
-import type { ZodType } from 'zod';
-
-import { type Item, pullBackup } from '@core/api/backup';
-import { readBackedUp, readRecord } from '@core/backup/record';
-import { featureSchema } from '@core/model/feature';
-import { layerSchema } from '@core/model/layer';
-import { symbolPath, type SymbolSet, symbolSetSchema } from '@core/model/symbolSet';
-import { trackSchema } from '@core/model/track';
+import { filesOf, type Item, pullBackup } from '@core/api/backup';
 
 import type { Link } from './link';
-import { receiveTrack, removeTrack } from './restoreTracks';
+import { takeIn } from './takeIn';
+import { isOnPhone } from './unsent';
 
-/** Null where a later revision has dropped the file. */
-async function fetchText(
-  { photoStore, platform: { files } }: Link,
-  fileId: string,
-): Promise<string | null> {
-  const path = await photoStore.get(fileId);
-  if (path === null) return null;
-  const bytes = await files.read(path, 0, (await files.size(path)) ?? 0);
-  await files.remove(path);
-  return new TextDecoder().decode(bytes);
+const MOST_PAGES_AT_ONCE = 32;
+/** Records wait for their files, so few pages are gathered where there are many. */
+const ENOUGH_FILES = 100;
+
+const latestOfEach = (items: Item[]) => [
+  ...new Map(items.map((item) => [`${item.kind}.${item.id}`, item])).values(),
+];
+
+async function pullPages(link: Link, after: number, except: string | null, count: number) {
+  const pull = (from: number) => link.api.call(pullBackup, { after: from, except }, link.as);
+  const pages = [await pull(after)];
+  const items = () => pages.flatMap((page) => page.items);
+  const last = () => pages.at(-1)!;
+  while (
+    pages.length < count &&
+    last().revision < last().latest &&
+    items().flatMap(filesOf).length < ENOUGH_FILES
+  )
+    pages.push(await pull(last().revision));
+  return {
+    ...last(),
+    items: latestOfEach(items()),
+    layers: latestOfEach(pages.flatMap((page) => page.layers)),
+  };
 }
+type Pulled = Awaited<ReturnType<typeof pullPages>>;
 
-async function open<Value>(link: Link, items: Item[], kind: Item['kind'], schema: ZodType<Value>) {
-  const opened: { value: Value; points?: string }[] = [];
-  for (const item of items) {
-    if (item.kind !== kind || item.record === null) continue;
-    const outer = readRecord(item.record);
-    const text = outer.file && (await fetchText(link, outer.file));
-    if (text === null) continue;
-    const { data, points } = text ? readRecord(text) : outer;
-    const mine = { ...Object(data), ownerId: link.as.userId, syncState: 'synced' };
-    opened.push({ value: readBackedUp(schema, mine), points });
+/** Storing many features redraws their whole layer, so each helping is twice the last. */
+async function pullAll(
+  link: Link,
+  { after, except }: { after: number; except: string | null },
+  take: (pulled: Pulled) => Promise<void>,
+): Promise<Pulled> {
+  for (let [from, count] = [after, 1]; ; count = Math.min(2 * count, MOST_PAGES_AT_ONCE)) {
+    const pulled = await pullPages(link, from, except, count);
+    await take(pulled);
+    if (pulled.revision >= pulled.latest) return pulled;
+    from = pulled.revision;
   }
-  return opened;
 }
 
-async function withPictures(
-  { photoStore, platform: { files } }: Link,
-  set: SymbolSet,
-): Promise<SymbolSet> {
-  const symbols: SymbolSet['symbols'] = [];
-  for (const symbol of set.symbols) {
-    if ((await files.size(symbolPath(symbol.id))) === null) {
-      const path = await photoStore.get(symbol.id);
-      if (path === null) continue;
-      await files.move(path, symbolPath(symbol.id));
-    }
-    symbols.push(symbol);
-  }
-  return { ...set, symbols };
-}
-
-/** Gives the number of things that were changed on both phones. */
-async function takeIn(link: Link, items: Item[], homes: Item[]): Promise<number> {
-  const values = async <Value>(from: Item[], kind: Item['kind'], schema: ZodType<Value>) =>
-    (await open(link, from, kind, schema)).map(({ value }) => value);
-  const removed = (kind: Item['kind']) =>
-    items.filter((item) => item.kind === kind && item.record === null).map(({ id }) => id);
-
-  const symbolSets: SymbolSet[] = [];
-  for (const set of await values(items, 'symbolSet', symbolSetSchema))
-    symbolSets.push(await withPictures(link, set));
-  let conflicts = await link.fieldSync.receive({
-    ownerId: link.as.userId,
-    symbolSets,
-    layers: await values(items, 'layer', layerSchema),
-    homes: await values(homes, 'layer', layerSchema),
-    features: (await values(items, 'feature', featureSchema)).map((feature) => ({
-      ...feature,
-      photos: feature.photos.map((photo) => ({ ...photo, remoteKey: photo.id })),
-    })),
-    removed: {
-      layer: removed('layer'),
-      feature: removed('feature'),
-      symbolSet: removed('symbolSet'),
-    },
-    fetchPhoto: link.photoStore.get,
-  });
-  for (const id of removed('track')) await removeTrack(link, id);
-  for (const { value, points } of await open(link, items, 'track', trackSchema)) {
-    conflicts += await receiveTrack(link, value, async () =>
-      points ? fetchText(link, points) : null,
+async function store(link: Link, items: Item[], layers: Item[]): Promise<void> {
+  if (!items.length) return;
+  link.progressed('restoring');
+  if (await takeIn(link, items, layers)) {
+    link.notices.show(
+      'Some work was also changed on another phone. Both are kept: look for “conflicting copy”.',
     );
   }
-  return conflicts;
 }
 
 /** Takes in what other phones have sent, and gives some of the files that no item names any longer. */
 export async function restore(link: Link): Promise<string[]> {
-  for (;;) {
-    const { revision: after, openPushId: except } = link.standing();
-    const { items, layers, revision, latest, dropped } = await link.api.call(
-      pullBackup,
-      { after, except },
-      link.as,
-    );
-    if (items.length) {
-      link.progressed('restoring');
-      if (await takeIn(link, items, layers)) {
-        link.notices.show(
-          'Some work was also changed on another phone. Both are kept: look for “conflicting copy”.',
-        );
-      }
-    }
-    if (revision !== after) await link.saveStanding({ revision });
-    if (revision >= latest) return dropped;
-  }
+  const { revision: after, openPushId: except } = link.standing();
+  const { dropped } = await pullAll(
+    link,
+    { after, except },
+    async ({ items, layers, revision }) => {
+      await store(link, items, layers);
+      if (revision !== after) await link.saveStanding({ revision });
+    },
+  );
+  return dropped;
+}
+
+/** Brings back whatever the backup holds and the phone does not. The user's deletions go first. */
+export async function fillGaps(link: Link): Promise<void> {
+  await pullAll(link, { after: 0, except: null }, async ({ items, layers }) => {
+    const absent: Item[] = [];
+    for (const item of items)
+      if (item.record !== null && !(await isOnPhone(link, item))) absent.push(item);
+    await store(link, absent, layers);
+  });
+  await link.saveStanding({ hasGaps: false });
 }

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { messageOf } from '@core/errors';
 
 import { backoffMs, type Link, type Setback } from './link';
-import { restore } from './restore';
+import { fillGaps, restore } from './restore';
 import { send } from './send';
 import { adoptOwnerless } from './unsent';
 
@@ -22,6 +22,7 @@ async function synchronise(link: Link): Promise<void> {
   let dropped = await restore(link);
   const { revision } = link.standing();
   await send(link);
+  if (link.standing().hasGaps) await fillGaps(link);
   if (link.standing().revision !== revision) dropped = await restore(link);
   while (dropped.length) {
     for (const id of dropped) await link.photoStore.remove(id);

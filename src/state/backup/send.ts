@@ -1,12 +1,12 @@
 import { filesOf, type Item, type ItemName, MAX_FILES_IN_PUSH, pushBackup } from '@core/api/backup';
 import { ApiError, ConnectionError } from '@core/api/errors';
-import { hasRoom } from '@core/backup/batches';
+import { fitsOnePush, loadWith, NO_LOAD } from '@core/backup/batches';
 import { messageOf, UserError } from '@core/errors';
 import { pacer } from '@core/pace';
 
 import { backoffMs, type Link } from './link';
 import { type Parcel, parcelOf } from './parcels';
-import { unsentOf } from './unsent';
+import { isOnPhone, unsentOf } from './unsent';
 
 /** After this many files in a row that the server did not take, the fault is not theirs. */
 const MOST_FAILURES_IN_A_ROW = 3;
@@ -76,20 +76,23 @@ async function sendRecords(link: Link): Promise<Waiting> {
   ] as const;
   const pause = pacer(link.as.signal);
   const [waiting, refused] = [[], []] as [Waiting, Parcel[]];
-  let batch: Parcel[] = [];
+  let [batch, load] = [[] as Parcel[], NO_LOAD];
   for (const [kind, sources] of queue) {
     for (const source of sources) {
       const parcel = parcelOf(link, kind, source);
-      if (
-        !hasRoom(
-          batch.map(({ item }) => item),
-          parcel.item,
-        )
-      ) {
-        waiting.push(...(await deliver(link, batch)));
-        batch = [];
+      if (!fitsOnePush(loadWith(NO_LOAD, parcel.item))) {
+        refused.push(parcel);
+        continue;
       }
-      (hasRoom([], parcel.item) ? batch : refused).push(parcel);
+      // A layer is in the backup before any of its features, even one whose record is a file.
+      for (const id of kind === 'layer' ? parcel.item.parts : [])
+        await link.photoStore.put(id, await parcel.pathOf(id));
+      if (!fitsOnePush(loadWith(load, parcel.item))) {
+        waiting.push(...(await deliver(link, batch)));
+        [batch, load] = [[], NO_LOAD];
+      }
+      batch.push(parcel);
+      load = loadWith(load, parcel.item);
       await pause();
     }
   }
@@ -111,17 +114,11 @@ async function sendRecords(link: Link): Promise<Waiting> {
 }
 
 async function sendDeletions(link: Link, names: ItemName[]): Promise<void> {
-  // One that is here again was undone, or was changed on another phone.
-  const finders: Record<Item['kind'], (id: string) => unknown> = {
-    feature: link.features.find,
-    layer: (id) => link.layers.getState().layers[id],
-    symbolSet: (id) => link.symbolSets.getState().sets.some((set) => set.id === id),
-    track: (id) => link.tracks.getState().byId[id],
-  };
   const items: Item[] = [];
-  for (const { kind, id } of names) {
-    if (!(await finders[kind](id)))
-      items.push({ kind, id, record: null, layerId: null, parts: [], pictures: [] });
+  for (const name of names) {
+    // One that is here again was undone, or was changed on another phone.
+    if (!(await isOnPhone(link, name)))
+      items.push({ ...name, record: null, layerId: null, parts: [], pictures: [] });
   }
   await push(link, items);
 }

@@ -11,6 +11,8 @@ const standingSchema = z.object({
   revision: z.number().default(0),
   /** A push that may have arrived, though its answer did not. */
   openPushId: z.string().nullable().default(null),
+  /** Something may have left the phone while this account was signed out. */
+  hasGaps: z.boolean().default(false),
 });
 export type Standing = z.infer<typeof standingSchema>;
 

@@ -1,3 +1,4 @@
+import type { ItemName } from '@core/api/backup';
 import type { Feature } from '@core/model/feature';
 import type { Layer } from '@core/model/layer';
 
@@ -27,6 +28,13 @@ export async function unsentOf(stores: Stores, userId: string) {
     features,
     tracks: tracks.filter(unsent),
   };
+}
+
+export async function isOnPhone(stores: Stores, { kind, id }: ItemName): Promise<boolean> {
+  if (kind === 'feature') return (await stores.features.find(id)) !== undefined;
+  if (kind === 'layer') return Object.hasOwn(stores.layers.getState().layers, id);
+  const held = kind === 'track' ? await stores.tracks.list() : stores.symbolSets.getState().sets;
+  return held.some((each) => each.id === id);
 }
 
 /** Gives an account whatever was made while nobody was signed in. */

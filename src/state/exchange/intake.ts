@@ -16,9 +16,10 @@ export async function takeIn(
   let tracksStored: ReturnType<TrackBatch['commit']> | undefined;
   const stored: Promise<ImportResult> = importData(async (batch) => {
     await feed(batch, trackBatch);
-    // The layers commit while the tracks stand written, with only their last step to go.
+    // The tracks are written first, and count once their receipt is committed with the layers.
     await new Promise<void>((proceed, fail) => {
-      tracksStored = trackBatch.commit(() => {
+      tracksStored = trackBatch.commit((receiptId) => {
+        batch.addReceipt(receiptId);
         proceed();
         return stored;
       });

@@ -1,14 +1,14 @@
 import { UserError } from '@core/errors';
 import type { Edit } from '@core/features/contents';
 import { type Feature, featureSchema } from '@core/model/feature';
-import type { Field } from '@core/model/layer';
-import { isSame, touched } from '@core/model/stamps';
+import type { Field, Layer } from '@core/model/layer';
+import { isAnothers, isSame, touched } from '@core/model/stamps';
 import { forEachPaced } from '@core/pace';
 import type { PhotoFiles } from '@data/field/photoFiles';
 import type { Documents } from '@data/field/vault';
 import type { Account } from '@state/account';
 
-import { photosOnlyIn } from './feed';
+import { photosOnlyIn } from '@core/features/changes';
 import type { Ledger } from './ledger';
 
 export interface FeatureChange {
@@ -30,8 +30,18 @@ export function checked(feature: unknown): Feature {
   );
 }
 
+/** A layer is backed up to its owner, so a feature that entered or left it would change accounts. */
+export function requireOwn(layer: Layer, userId: string | null): void {
+  if (isAnothers(layer, userId))
+    throw new UserError(`“${layer.name}” belongs to another account. Use a layer of your own.`);
+}
+
 /** Changes to stored features, with or without their layers' schemas, that can be taken back. */
-export function createChanges({ entitlement }: Account, ledger: Ledger, photoFiles: PhotoFiles) {
+export function createChanges(
+  { entitlement, ownerId }: Account,
+  ledger: Ledger,
+  photoFiles: PhotoFiles,
+) {
   const lostPhotos = (edits: readonly Edit[]) =>
     edits.flatMap(({ before, after }) => photosOnlyIn(before, after));
 
@@ -40,9 +50,12 @@ export function createChanges({ entitlement }: Account, ledger: Ledger, photoFil
     documents?: Documents,
   ) {
     const features: Feature[] = [];
-    await forEachPaced(update, (each) =>
-      features.push(checked(touched(each, ledger.get(each.id)))),
-    );
+    await forEachPaced(update, (each) => {
+      const held = ledger.get(each.id);
+      if (held && held.layerId !== each.layerId)
+        for (const { layerId } of [held, each]) requireOwn(ledger.layer(layerId), ownerId());
+      features.push(checked(touched(each, held)));
+    });
     const layers = Object.entries(schemas).map(([id, schema]) => {
       const layer = ledger.layer(id);
       const labelKey = schema.find(({ key }) => key === layer.labelKey)?.key;

@@ -1,19 +1,16 @@
 import { UserError } from '@core/errors';
 import { geometryTypeOf } from '@core/features/geometry';
 import { FIRST_LAYER_NAMES } from '@core/features/naming';
-import { type Nearby, nearby } from '@core/features/nearby';
 import { searchFeatures } from '@core/features/search';
-import type { LonLat } from '@core/geo/types';
 import type { Feature, NewFeature } from '@core/model/feature';
 import { touched } from '@core/model/stamps';
-import { sortBy } from '@core/sortBy';
 import type { PhotoFiles } from '@data/field/photoFiles';
 import type { Documents } from '@data/field/vault';
 import type { Account } from '@state/account';
 import type { Base } from '@state/base';
 import type { Maps } from '@state/maps';
 
-import { checked, createChanges } from './changes';
+import { checked, createChanges, requireOwn } from './changes';
 import type { Layers } from './layers';
 import type { Ledger } from './ledger';
 
@@ -35,11 +32,15 @@ export function createFeatures(
 
   library.beforeRemoval(async (mapId) => {
     await ledger.loadAll();
-    await change(() => ({
-      update: Object.keys(layers.getState().layers)
-        .flatMap((id) => ledger.list(id).filter((feature) => feature.mapId === mapId))
-        .map((feature) => ({ ...feature, mapId: null })),
-    }));
+    // The link is this phone's alone, so losing it is no edit.
+    await ledger.inTurn(() =>
+      ledger.write({
+        quiet: true,
+        features: Object.keys(layers.getState().layers)
+          .flatMap((id) => ledger.list(id).filter((feature) => feature.mapId === mapId))
+          .map((feature) => ({ ...feature, mapId: null })),
+      }),
+    );
   });
 
   return {
@@ -59,6 +60,7 @@ export function createFeatures(
         const existing = layerId ? layers.get(layerId) : layers.fitting(geometryType);
         const layer =
           existing ?? layers.complete({ name: FIRST_LAYER_NAMES[geometryType], geometryType });
+        requireOwn(layer, stores.ownerId());
         const { mapId = mapView.getState().mapId } = wanted;
         const feature = checked({
           ...wanted,
@@ -97,16 +99,6 @@ export function createFeatures(
           found = found.concat(await searchFeatures(features, query, 'name', signal));
       }
       return found.slice(0, limit);
-    },
-
-    /** Features of any layer within reach of a point, nearest first. */
-    async near(at: LonLat, withinM: number): Promise<Nearby[]> {
-      await ledger.loadAll();
-      const all = Object.values(ledger.contentStore.getState().contents);
-      return sortBy(
-        all.flatMap((contents) => nearby(contents, at, withinM)),
-        ({ distanceM }) => distanceM,
-      );
     },
   };
 }

@@ -5,13 +5,14 @@ import type { NewPhoto, Photo } from '@core/model/photo';
 import { isNewer } from '@core/model/stamps';
 import { symbolPath, type SymbolSet, symbolSetSchema } from '@core/model/symbolSet';
 import type { PhotoFiles } from '@data/field/photoFiles';
-import type { Watched } from '@data/field/vault';
+import type { Documents, Watched } from '@data/field/vault';
 import type { Base } from '@state/base';
 
 import { checked } from './changes';
-import { photosOnlyIn } from './feed';
+import { photosOnlyIn } from '@core/features/changes';
 import type { Layers } from './layers';
 import type { Ledger } from './ledger';
+import { receiptDocument } from './receipts';
 import type { SymbolShelf } from './symbolShelf';
 
 /** Ids and times that are given are kept; the rest are filled in. */
@@ -21,6 +22,7 @@ export interface ImportBatch {
   /** Moves the file in, and gives the photo to put in its feature. */
   addPhoto(path: string, photo: NewPhoto): Promise<Photo>;
   addSymbolSet(set: SymbolSet, pathOf: (symbolId: string) => string): Promise<void>;
+  addReceipt(id: string): void;
 }
 
 export interface ImportResult {
@@ -49,6 +51,7 @@ export function createImportData(
     const layers: Layer[] = [];
     const features: Feature[] = [];
     const sets: SymbolSet[] = [];
+    const receipts: Documents = new Map();
     /** Files that were moved in and that no stored record names yet. */
     const loosePhotos = new Map<string, Photo>();
     const looseSymbols = new Set<string>();
@@ -56,6 +59,7 @@ export function createImportData(
     let hasOwnIds = false;
 
     const batch: ImportBatch = {
+      addReceipt: (id) => void receipts.set(receiptDocument(id), true),
       addLayer(wanted) {
         const layer = layerStore.complete(wanted, layers.length);
         layers.push(layer);
@@ -99,7 +103,7 @@ export function createImportData(
         {
           layers: merged.filter((layer) => layer !== held[layer.id]),
           features: taken,
-          documents: symbolShelf.documentsOf(sets),
+          documents: new Map([...symbolShelf.documentsOf(sets), ...receipts]),
         },
         watched,
       );

@@ -13,6 +13,7 @@ import { createImportData } from './importData';
 import { createLayers } from './layers';
 import { openLedger } from './ledger';
 import { createPhotos } from './photos';
+import { createReceipts } from './receipts';
 import { createReceive } from './receive';
 import { createSelection } from './selection';
 import { createSymbolSets } from './symbolSets';
@@ -28,7 +29,7 @@ export async function openFieldData(stores: Base & Account & Position & Maps) {
   const symbolShelf = await openSymbolShelf(ledger, files);
   const layers = createLayers(stores, ledger, photoFiles);
   const features = createFeatures(stores, ledger, layers, photoFiles);
-  const photos = createPhotos(stores, features, photoFiles);
+  const photos = createPhotos(stores, photoFiles);
   const drafts = await openDrafts({ ...stores, layers, features, photos }, ledger, photoFiles);
 
   /** Frees the files of deleted photos, and of those that a kill left with no record. */
@@ -55,9 +56,16 @@ export async function openFieldData(stores: Base & Account & Position & Maps) {
     selection: createSelection(stores, layers, features),
     symbolSets: createSymbolSets(stores, ledger, symbolShelf),
     importData: createImportData(stores, ledger, layers, photoFiles, symbolShelf),
+    receipts: createReceipts(ledger),
     fieldSync: {
       ...createFieldSync(ledger, symbolShelf),
-      receive: createReceive(stores, ledger, photoFiles, symbolShelf),
+      receive: createReceive(
+        stores,
+        ledger,
+        photoFiles,
+        symbolShelf,
+        () => drafts.getState().draft,
+      ),
     },
   };
 }

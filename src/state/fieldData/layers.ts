@@ -1,7 +1,7 @@
 import { FIRST_LAYER_NAMES, nextName } from '@core/features/naming';
 import { isShape, symbolForLayer, symbolOf } from '@core/features/symbols';
 import { type GeometryType, type Layer, layerSchema, type NewLayer } from '@core/model/layer';
-import { touched } from '@core/model/stamps';
+import { isAnothers, touched } from '@core/model/stamps';
 import { sortBy } from '@core/sortBy';
 import { requireName } from '@core/text/names';
 import type { PhotoFiles } from '@data/field/photoFiles';
@@ -58,8 +58,7 @@ export function createLayers(
       const usedAt = ({ id }: Layer) => tallies[id]?.usedAt ?? 0;
       const fits = (layer: Layer) =>
         layer.geometryType === type &&
-        // What goes into another account's layer would be backed up to that account.
-        (ownerId() === null || (layer.ownerId ?? ownerId()) === ownerId()) &&
+        !isAnothers(layer, ownerId()) &&
         (usedAt(layer) > 0 || layer.name === FIRST_LAYER_NAMES[type]);
       return sortBy(Object.values(layers).filter(fits), usedAt).at(-1);
     },

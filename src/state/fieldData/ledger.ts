@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { UserError } from '@core/errors';
+import { changesOf, type FieldChange } from '@core/features/changes';
 import { type Contents, type Edit, RUN_LENGTH, settle, withEdit } from '@core/features/contents';
 import { geometryTypeOf, TYPE_NOUNS } from '@core/features/geometry';
 import { isNumbered } from '@core/features/naming';
@@ -12,8 +13,7 @@ import { forEachPaced, pacer } from '@core/pace';
 import { layerDocument, type LayerEntry, readLayers, recount } from '@data/field/layerShelf';
 import { createPages } from '@data/field/pages';
 import type { Documents, Vault, Watched } from '@data/field/vault';
-
-import { changesOf, createFeed } from './feed';
+import { createFeed } from '@state/feed';
 
 /** Its features have passed their schema, and those that it replaces or removes have been read. */
 export interface Change {
@@ -42,7 +42,7 @@ export async function openLedger(vault: Vault) {
   const contentStore = createStore(() => ({ contents: {} as Record<string, Contents> }));
   const lists = new Map<string, readonly Feature[]>();
   const inTurn = pLimit(1);
-  const feed = createFeed();
+  const feed = createFeed<FieldChange>();
 
   function entryOf(id: string): LayerEntry {
     const entry = entries.get(id);

@@ -7,8 +7,6 @@ import { SCRATCH } from '@platform/files';
 import type { Picture } from '@platform/media';
 import type { Base } from '@state/base';
 
-import type { Features } from './features';
-
 export type Photos = ReturnType<typeof createPhotos>;
 
 export function requireRoomForPhoto(held: readonly Photo[]): void {
@@ -16,7 +14,7 @@ export function requireRoomForPhoto(held: readonly Photo[]): void {
     throw new UserError(`There is room for ${MAX_PHOTOS} photos. Remove one to add another.`);
 }
 
-export function createPhotos({ platform }: Base, features: Features, photoFiles: PhotoFiles) {
+export function createPhotos({ platform }: Base, photoFiles: PhotoFiles) {
   /** Stores a picture as a photo, and removes it again if `record` cannot note it. */
   async function adopt(
     picture: Picture,
@@ -38,14 +36,5 @@ export function createPhotos({ platform }: Base, features: Features, photoFiles:
     platform.pictures.release(picture.uri);
   }
 
-  return {
-    adopt,
-    attach: (featureId: string, uri: string) =>
-      adopt({ uri }, {}, (photo) =>
-        features.update(featureId, (feature) => {
-          requireRoomForPhoto(feature.photos);
-          return { ...feature, photos: [...feature.photos, photo] };
-        }),
-      ),
-  };
+  return { adopt };
 }

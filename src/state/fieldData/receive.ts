@@ -1,14 +1,16 @@
 import { clashes, conflictingCopy, settleLayer, settleSymbolSet } from '@core/backup/reconcile';
+import { UserError } from '@core/errors';
+import type { Draft } from '@core/model/draft';
 import type { Feature } from '@core/model/feature';
 import type { Layer } from '@core/model/layer';
 import type { Photo } from '@core/model/photo';
-import { touched } from '@core/model/stamps';
+import { isAnothers, touched } from '@core/model/stamps';
 import type { SymbolSet } from '@core/model/symbolSet';
 import type { PhotoFiles } from '@data/field/photoFiles';
 import { SCRATCH } from '@platform/files';
 import type { Base } from '@state/base';
 
-import { photosOnlyIn } from './feed';
+import { photosOnlyIn } from '@core/features/changes';
 import type { Ledger } from './ledger';
 import type { SymbolShelf } from './symbolShelf';
 
@@ -31,6 +33,7 @@ export function createReceive(
   ledger: Ledger,
   photoFiles: PhotoFiles,
   symbolShelf: SymbolShelf,
+  openDraft: () => Draft | null,
 ) {
   const place = async (path: string, photo: Photo) =>
     (
@@ -58,17 +61,30 @@ export function createReceive(
     return conflictingCopy({ ...held, photos }, device.newId());
   }
 
+  /** Saving the draft would overwrite the arrival unseen. Once it is saved, both are kept. */
+  function requireClosed({ features, removed }: Arrivals): void {
+    const draft = openDraft();
+    if (!draft || ![...features.map(({ id }) => id), ...removed.feature].includes(draft.id)) return;
+    throw new UserError(
+      'The feature in the editor was changed on another phone. Save or discard it to go on.',
+    );
+  }
+
   async function commit({ ownerId, removed, homes, ...arrived }: Arrivals): Promise<number> {
     const heldLayers = ledger.layerStore.getState().layers;
     // The same ids can be in two accounts, by way of an exported archive.
-    const isOthers = (held?: Pick<Layer, 'ownerId'>) => (held?.ownerId ?? ownerId) !== ownerId;
+    const isOthers = (held?: Pick<Layer, 'ownerId'>) => isAnothers(held, ownerId);
     const inOthers = (id: string) => isOthers(heldLayers[ledger.get(id)?.layerId ?? '']);
 
     const [features, copies] = [[], []] as [Feature[], Feature[]];
-    for (const arrival of arrived.features) {
-      const held = ledger.get(arrival.id);
+    // A kill can keep a feature's deletion from the backup, where it then outlives its layer.
+    const isHoused = ({ layerId }: Feature) =>
+      heldLayers[layerId] ?? homes.find(({ id }) => id === layerId);
+    for (const sent of arrived.features.filter(isHoused)) {
+      const held = ledger.get(sent.id);
+      const arrival = { ...sent, mapId: held?.mapId ?? null };
       if (inOthers(arrival.id) || isOthers(heldLayers[arrival.layerId])) continue;
-      if (held && clashes(held, { ...arrival, mapId: held.mapId })) copies.push(await copyOf(held));
+      if (held && clashes(held, arrival)) copies.push(await copyOf(held));
       features.push(await withPhotosHere(arrival));
     }
     const removedFeatures = removed.feature.filter(
@@ -119,10 +135,14 @@ export function createReceive(
   return async (arrivals: Arrivals): Promise<number> => {
     await ledger.inTurn(ledger.vault.establish);
     for (const photo of arrivals.features.flatMap(({ photos }) => photos)) {
-      const path = (await isHere(photo)) ? null : await arrivals.fetchPhoto(photo.id);
+      // One that a killed restore left is placed again, or the sweep could take it.
+      const path = (await isHere(photo)) ? photo.localPath : await arrivals.fetchPhoto(photo.id);
       if (path) await place(path, photo);
     }
     await ledger.loadAll();
-    return ledger.inTurn(() => commit(arrivals));
+    return ledger.inTurn(() => {
+      requireClosed(arrivals);
+      return commit(arrivals);
+    });
   };
 }

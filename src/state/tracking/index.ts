@@ -2,6 +2,7 @@ import { formatCount } from '@core/units/number';
 import { createTrackShelf } from '@data/tracks/trackShelf';
 import type { Account } from '@state/account';
 import type { Base } from '@state/base';
+import type { FieldData } from '@state/fieldData';
 import type { Maps } from '@state/maps';
 import type { Position } from '@state/position';
 
@@ -22,7 +23,7 @@ function backgroundPurpose(recording: boolean, watched: number): string | null {
   return watched ? `Watching ${fences}` : null;
 }
 
-export async function openTracking(stores: Base & Account & Position & Maps) {
+export async function openTracking(stores: Base & Account & Position & Maps & FieldData) {
   const shelf = createTrackShelf(stores.records);
   const tracks = createTracks(stores, shelf);
   const [recorder, geofences] = await Promise.all([

@@ -11,7 +11,8 @@ import { createTrackBatch } from '@data/tracks/trackBatch';
 import type { PointsListener, TrackHead, TrackShelf } from '@data/tracks/trackShelf';
 import type { Account } from '@state/account';
 import type { Base } from '@state/base';
-import { createFeed } from '@state/fieldData/feed';
+import { createFeed } from '@state/feed';
+import type { FieldData } from '@state/fieldData';
 
 interface State {
   loaded: boolean;
@@ -24,7 +25,10 @@ type Mark = Partial<Track> & { id: string; ifUpdatedAt?: number };
 export type Tracks = ReturnType<typeof createTracks>;
 
 /** Finished tracks. The list is read when it is first wanted, and points only on demand. */
-export function createTracks({ platform: { device }, ownerId }: Base & Account, shelf: TrackShelf) {
+export function createTracks(
+  { platform: { device }, ownerId, receipts }: Base & Account & FieldData,
+  shelf: TrackShelf,
+) {
   const store = createStore<State>(() => ({ loaded: false, byId: {} }));
   const feed = createFeed<{ kind: 'track'; id: string; removed: boolean }>();
   const heads = new Map<string, TrackHead>();
@@ -41,7 +45,7 @@ export function createTracks({ platform: { device }, ownerId }: Base & Account, 
 
   const whenLoaded = <Result>(step: () => Result | Promise<Result>) =>
     inTurn(async () => {
-      if (!store.getState().loaded) show(await shelf.load());
+      if (!store.getState().loaded) show(await shelf.load(receipts.has));
       return step();
     });
 
@@ -74,11 +78,18 @@ export function createTracks({ platform: { device }, ownerId }: Base & Account, 
   }
 
   function begin() {
-    const batch = createTrackBatch(shelf, device.newId(), list);
+    const batchId = device.newId();
+    const batch = createTrackBatch(shelf, batchId, list);
     let committed = false;
     const abort = async () => void (committed || (await batch.abort()));
 
-    async function commit(staged: TrackHead[], together?: () => unknown) {
+    async function clearUp(spare: readonly string[]): Promise<void> {
+      await batch.commit();
+      await receipts.drop(batchId);
+      for (const key of spare) await shelf.erase(key);
+    }
+
+    async function commit(staged: TrackHead[], together?: (receiptId: string) => unknown) {
       const [taken, spare] = [new Map<string, TrackHead>(), [] as string[]];
       for (const head of staged) {
         const { id, updatedAt } = head.track;
@@ -91,12 +102,12 @@ export function createTracks({ platform: { device }, ownerId }: Base & Account, 
         }
       }
       for (const head of taken.values()) await shelf.save(head);
-      await together?.();
-      await batch.commit();
+      await (together ? together(batchId) : batch.commit());
       committed = true;
       show([...taken.values()]);
       tell([...taken.keys()]);
-      for (const key of spare) await shelf.erase(key);
+      // What cannot be cleared up now is when the tracks are next listed.
+      await clearUp(spare).catch(() => {});
       return {
         tracks: [...taken.values()].map(({ track }) => track),
         added: taken.size - spare.length,
@@ -124,10 +135,10 @@ export function createTracks({ platform: { device }, ownerId }: Base & Account, 
         ),
 
       /**
-       * `together` stores whatever else must stand or fall with the tracks. A track that is here
-       * already is replaced only by a newer one.
+       * `together` stores whatever else must stand or fall with the tracks, and the receipt that
+       * makes them stand. A track that is here already is replaced only by a newer one.
        */
-      async commit(together?: () => unknown) {
+      async commit(together?: (receiptId: string) => unknown) {
         try {
           const staged = await batch.finish();
           return await whenLoaded(() => commit(staged, together));

@@ -1,9 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { pullBackup } from '@core/api/backup';
 import { openApp } from '@state/app';
 
 import { testPlatform } from '../../support/platform';
-import { newBackEnd } from '.';
+import { newBackEnd, newUser } from '.';
 
 /** The whole app on the emulators, offline except while `sync` runs. */
 export async function launchPhone(before?, backEnd = before?.platform.backEnd ?? newBackEnd()) {
@@ -72,4 +73,22 @@ export async function phoneOf(user, choice?) {
   const phone = await launchPhone();
   await phone.signIn(user, choice);
   return phone;
+}
+
+export const storedItems = async (user) =>
+  (await user.call(pullBackup, { after: 0, except: null })).items;
+export const setNote = async (phone, name, note) =>
+  phone.features.update((await phone.named(name)).id, (feature) => ({ ...feature, note }));
+export const remove = async (phone, name) => {
+  const { id } = await phone.named(name);
+  return phone.features.change(() => ({ remove: [id] }));
+};
+
+export async function twoPhones(names, photosEach) {
+  const user = await newUser();
+  const [one, other] = [await phoneOf(user), await phoneOf(user)];
+  const { layers } = await one.addPoints(names, photosEach);
+  await one.sync();
+  await other.sync();
+  return { user, one, other, layerId: layers[0].id };
 }

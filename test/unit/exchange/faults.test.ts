@@ -127,6 +127,22 @@ test('wherever the disk fills, a relaunch finds all of the import or none', asyn
   }
 });
 
+test('wherever the app is killed, a relaunch finds all of the import or none', async () => {
+  const outcomes = new Set();
+  for (let lasts = 0, writes = Infinity; writes >= lasts; lasts++) {
+    const office = await openOffice();
+    const { files, keyValue } = office.platform;
+    writes = 0;
+    keyValue.beforeWrite = () => {
+      if (++writes > lasts) throw new Error('Killed');
+    };
+    await office.bring(MIXED).catch(() => {});
+    keyValue.beforeWrite = () => {};
+    outcomes.add(sizes(await (await openOffice({ files, keyValue })).contents()).join());
+  }
+  expect([...outcomes]).toEqual(['0,0,0', '1,1,1']);
+});
+
 test('cancelling leaves nothing of an import or an export', async () => {
   const office = await openOffice();
   office.transfers.subscribe(({ running }) => running?.fraction > 0.4 && running.cancel());

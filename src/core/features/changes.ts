@@ -1,6 +1,7 @@
-import type { Edit } from '@core/features/contents';
 import type { Feature } from '@core/model/feature';
 import type { Photo } from '@core/model/photo';
+
+import type { Edit } from './contents';
 
 export interface FieldChange {
   kind: 'layer' | 'feature' | 'photo' | 'symbolSet';
@@ -24,18 +25,4 @@ export function changesOf({ before, after }: Edit): FieldChange[] {
     ...photosOnlyIn(after, before).map(photo(false)),
     ...photosOnlyIn(before, after).map(photo(true)),
   ];
-}
-
-export function createFeed<Change = FieldChange>() {
-  const listeners = new Set<(changes: Change[]) => void>();
-  return {
-    listen(listener: (changes: Change[]) => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    tell(describe: () => Change[]): void {
-      const changes = listeners.size ? describe() : [];
-      if (changes.length) listeners.forEach((listener) => listener(changes));
-    },
-  };
 }
