@@ -72,8 +72,8 @@ test.each([
 test('a result has its own position and credit, and says if it is only a near match', async () => {
   expect(await search('27 Market St')).toMatchObject([
     { kind: 'address', at: [-121.5505, 44.2905], credit: 'The county', matchesAll: true },
+    { kind: 'street', area: 'Dry Creek, OR 97701', matchesAll: false },
   ]);
-  expect((await search('26 Market St'))[0]).toMatchObject({ kind: 'street', matchesAll: false });
   expect(await best('paris', [-95.5, 33.7])).toMatch('Texas');
   for (const text of ['', '12', '__name__ `a.b` /', 'xyzzy'])
     expect(await search(text)).toEqual([]);
@@ -95,9 +95,11 @@ test('among hundreds of the same name, the nearest and the largest are found in 
     street: 'Newton Rd',
     area: `Shire ${index}`,
   }));
-  await storeEntries(server.db, towns);
+  const namesake = { ...towns[0], id: 'shire', name: 'Shire', area: 'Shire 0' };
+  await storeEntries(server.db, [...towns, namesake]);
   await storeEntries(server.db, housesAndStreets(houses, ''));
 
+  expect(await best('shire, shire')).toBe('Shire, Shire 0');
   expect(await best('newt', spots[77])).toBe('Newton, Shire 77');
   expect((await search('newt', spots[77]))[1].area).toBe('Shire 98');
   expect(await best('1 Newton Road', spots[240])).toBe('1 Newton Rd, Shire 240');

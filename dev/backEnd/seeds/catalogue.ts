@@ -1,10 +1,9 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
 import type { LonLat } from '@core/geo/types';
 import type { Category } from '@core/model/catalogueItem';
 import { formatNumber } from '@core/units/number';
 
 import { publishListing } from '../../../functions/src/maps/catalogue/listings';
+import type { Server } from '../../../functions/src/server';
 import { idFromName } from '../../../scripts/admin/catalogue/typed';
 import { practiceSheet } from '../../practice';
 import { PRACTICE_CENTRE, SCALE } from '../../practice/place';
@@ -20,7 +19,7 @@ const MAPS: [title: string, Category, region: string, priceCents: number, centre
   ['Kowhai Ridge survey plan', 'survey', 'Canterbury, New Zealand', 1250, [171.9, -43.3]],
 ];
 
-export async function seedCatalogue(db: Firestore): Promise<void> {
+export async function seedCatalogue(db: Server['db']): Promise<void> {
   const files = await Promise.all(
     MAPS.map(([title, theme, , , centre], index) =>
       practiceSheet({ format: index % 3 ? 'pdf' : 'tif', seed: index + 1, title, theme, centre }),

@@ -39,8 +39,16 @@ interface Session {
 
 class SessionExpired extends UserError {}
 
-function inPlainWords(status: number, body: unknown): UserError {
-  const { message = '', errors = [] } = refusalSchema.safeParse(body).data?.error ?? {};
+function jsonIn(body: ArrayBuffer): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(body));
+  } catch {
+    return null;
+  }
+}
+
+function inPlainWords(status: number, body: ArrayBuffer): UserError {
+  const { message = '', errors = [] } = refusalSchema.safeParse(jsonIn(body)).data?.error ?? {};
   const said = [message, ...errors.map(({ reason }) => reason)].join(' ');
   if (status === 429 || /quota|rateLimit/i.test(said))
     return new UserError('This app has used up its share of Google’s maps. Try again later.');
@@ -53,10 +61,11 @@ function inPlainWords(status: number, body: unknown): UserError {
 
 async function ask({ origin, key, headers }: GoogleTileAccess, request: AxiosRequestConfig) {
   try {
-    const { data } = await axios.request<unknown>({
+    const { data } = await axios.request<ArrayBuffer>({
       ...request,
       baseURL: origin,
       timeout: TIMEOUT_MS,
+      responseType: 'arraybuffer',
       params: { ...request.params, key },
       headers: { ...headers, 'Cache-Control': 'no-store, no-cache' },
     });
@@ -83,7 +92,7 @@ export function createGoogleTiles(accessNow: () => GoogleTileAccess | null, loca
       ...(mapType === 'terrain' && { layerTypes: ['layerRoadmap'] }),
     };
     const { session: token, expiry } = sessionSchema.parse(
-      await ask(access, { method: 'POST', url: '/v1/createSession', data }),
+      jsonIn(await ask(access, { method: 'POST', url: '/v1/createSession', data })),
     );
     const fresh = { token, expiresAt: expiry * 1000, quotaCheckedAt: 0 };
     sessions.set(mapType, fresh);
@@ -107,7 +116,7 @@ export function createGoogleTiles(accessNow: () => GoogleTileAccess | null, loca
       ask(access, { url: '/tile/v1/viewport', params }),
       checkQuota(access, session),
     ]);
-    const { copyright, maxZoomRects } = viewportSchema.parse(viewport);
+    const { copyright, maxZoomRects } = viewportSchema.parse(jsonIn(viewport));
     const zooms = maxZoomRects
       .filter((rect) =>
         bboxContains([rect.west, rect.south, rect.east, rect.north], bboxCentre(bbox)),

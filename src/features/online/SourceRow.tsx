@@ -34,7 +34,7 @@ export function SourceRow({ source }: { source: OnlineSource }) {
   return (
     <ListRow
       title={name}
-      detail={`${attribution} · Zoom ${minZoom}–${maxZoom}`}
+      detail={`${attribution} · Zoom\u00a0${minZoom}–${maxZoom}`}
       leading={
         <Thumb>
           <Icon name={isGoogleSource(source) ? ICONS[source.googleMapType] : 'earth'} />

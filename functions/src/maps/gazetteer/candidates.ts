@@ -32,6 +32,8 @@ function cellsAround([lon, lat]: LonLat, level: number): string[] {
 function narrowings(typed: string[], words: string[], near?: LonLat): Narrowing[] {
   const named = words.slice(0, 1).map(inNameKey);
   const whole = wholeNameKey(words);
+  // The name may end after any word, as in "Canillo, Andorra".
+  const names = [...new Set([1, 2, 3, 4, Infinity].map((end) => wholeNameKey(words.slice(0, end))))];
   const nearby = (level: number, all: string[], most: number) =>
     near ? [{ all, anyOf: cellsAround(near, level), most }] : [];
   // A postcode, or part of a name such as Route 66.
@@ -41,8 +43,8 @@ function narrowings(typed: string[], words: string[], near?: LonLat): Narrowing[
     ...nearby(NEAR_LEVELS.walk, named, 20),
     ...nearby(NEAR_LEVELS.drive, [whole], 10),
     { all: [...named, sizeKey(SIZE_STEPS.metropolis)], most: 15 },
-    { all: [whole, sizeKey(SIZE_STEPS.town)], most: 10 },
-    { all: [whole], most: 10 },
+    { all: [sizeKey(SIZE_STEPS.town)], anyOf: names, most: 10 },
+    { all: [], anyOf: names, most: 10 },
     ...nearby(NEAR_LEVELS.drive, named, 15),
     { all: [...named, sizeKey(SIZE_STEPS.city)], most: 15 },
     ...nearby(NEAR_LEVELS.country, named, 15),

@@ -52,11 +52,10 @@ export const wholeNameKey = (words: readonly string[]) => `is:${words.join('')}`
 /** Tells a name that starts so from an area that does. */
 export const inNameKey = (word: string) => `in:${startOf(word, 2)}`;
 
-export const namesOf = ({ name, otherNames }: Place) => [name, ...otherNames];
 export const areaWordsOf = ({ area, areaCodes }: Place) => wordsOf(`${area} ${areaCodes}`);
 
 function keysOf(place: Place): string[] {
-  const readings = namesOf(place).flatMap(readingsOf);
+  const readings = [place.name, ...place.otherNames].flatMap(readingsOf);
   const nameWords = readings.flat().flatMap(spellingsOf);
   const steps = Object.values(SIZE_STEPS).filter((step) => sizeOf(place) >= step);
   return [

@@ -4,8 +4,8 @@ import { distanceM } from '@core/geo/sphere';
 import type { LonLat } from '@core/geo/types';
 import { sortBy } from '@core/sortBy';
 
-import { wordsOf } from '../textWords';
-import { areaWordsOf, namesOf, type Place, sizeOf } from './entries';
+import { startOf, wordsOf } from '../textWords';
+import { areaWordsOf, type Place, sizeOf } from './entries';
 import { readingsOf, spellingsOf } from './spellings';
 
 const MOST_WORDS = 16;
@@ -77,7 +77,13 @@ const OTHER_NAME_FIT = 0.95;
 /** How a place fits what was typed, if its name does and at least half of the words do. */
 export function matchPlace(typed: string[], place: Place): Match | undefined {
   const area = areaWordsOf(place);
-  const matches = namesOf(place).flatMap((name) =>
+  // A large city has a hundred names, and few of them are worth a closer look.
+  const starts = typed.map((word) => startOf(word, 3));
+  const likely = place.otherNames.filter((name) => {
+    const letters = wordsOf(name).join('');
+    return starts.some((start) => letters.includes(start));
+  });
+  const matches = [place.name, ...likely].flatMap((name) =>
     readingsOf(name).map((reading) => {
       const match = matchReading(typed, reading, area, place);
       return name === place.name ? match : { ...match, fit: match.fit * OTHER_NAME_FIT };

@@ -1,17 +1,19 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { distanceM } from '@core/geo/sphere';
 import type { LonLat } from '@core/geo/types';
 import type { FoundPlace } from '@core/search/place';
 import { sortBy } from '@core/sortBy';
 
 import { startOf } from '../textWords';
 import { candidateFinder } from './candidates';
-import { type House, houseId, housesIn } from './entries';
+import { type House, houseId, housesIn, type Place } from './entries';
 import { isNumber, type Match, matchPlace, ranked, typedWords } from './match';
 
 const MOST_PLACE_READS = 150;
 const MOST_HOUSE_READS = 40;
 const MOST_RESULTS = 10;
+const SAME_STREET_M = 10_000;
 
 /** Looks for all the words, then allows for a misspelling, then leaves off the last few. */
 async function findMatches(db: Firestore, typed: string[], near?: LonLat): Promise<Match[]> {
@@ -42,13 +44,15 @@ async function withHouses(db: Firestore, matches: Match[]): Promise<Match[]> {
   const docs = await db.getAll(...ids.map((id) => housesIn(db).doc(id)));
   const houses = new Map(docs.map((doc) => [doc.id, doc.data() as House | undefined]));
   const housesOf = (match: Match) => idsOf(match).flatMap((id) => houses.get(id) ?? []);
-  const housed = matches.filter((match) => housesOf(match).length).map(({ place }) => place.name);
+  const housed = matches.filter((match) => housesOf(match).length).map(({ place }) => place);
+  const housedFurtherOn = ({ name, at }: Place) =>
+    housed.some((other) => other.name === name && distanceM(other.at, at) < SAME_STREET_M);
 
   return matches.flatMap((match): Match[] => {
     const { place, numbers, misses } = match;
     const [house] = housesOf(match);
     if (!numbers.length) return [match];
-    if (!house) return housed.includes(place.name) ? [] : [{ ...match, misses: misses + 1 }];
+    if (!house) return housedFurtherOn(place) ? [] : [{ ...match, misses: misses + 1 }];
     const name = `${house.number} ${place.name}`;
     return [{ ...match, place: { ...place, kind: 'address', name, at: house.at } }];
   });
