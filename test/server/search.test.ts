@@ -97,13 +97,20 @@ test('among hundreds of the same name, the nearest and the largest are found in 
   }));
   const namesake = { ...towns[0], id: 'shire', name: 'Shire', area: 'Shire 0' };
   await storeEntries(server.db, [...towns, namesake]);
-  await storeEntries(server.db, housesAndStreets(houses, ''));
+  await storeEntries(
+    server.db,
+    housesAndStreets(
+      [...houses, { ...houses[240], at: [20.05, -40], number: '1A', area: 'Next door' }],
+      '',
+    ),
+  );
 
   expect(await best('shire, shire')).toBe('Shire, Shire 0');
   expect(await best('newt', spots[77])).toBe('Newton, Shire 77');
   expect((await search('newt', spots[77]))[1].area).toBe('Shire 98');
   expect(await best('1 Newton Road', spots[240])).toBe('1 Newton Rd, Shire 240');
-  expect(await best('1 a newton road shrie', spots[240])).toBe('1 Newton Rd, Shire 240');
+  expect(await best('1 b newton road shrie', spots[240])).toBe('1 Newton Rd, Shire 240');
+  expect(await best('1 a newton road', spots[240])).toBe('1A Newton Rd, Next door');
 });
 
 test('three words go both ways, and a position off the globe is refused', async () => {

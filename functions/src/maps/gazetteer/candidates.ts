@@ -33,7 +33,9 @@ function narrowings(typed: string[], words: string[], near?: LonLat): Narrowing[
   const named = words.slice(0, 1).map(inNameKey);
   const whole = wholeNameKey(words);
   // The name may end after any word, as in "Canillo, Andorra".
-  const names = [...new Set([1, 2, 3, 4, Infinity].map((end) => wholeNameKey(words.slice(0, end))))];
+  const names = [
+    ...new Set([1, 2, 3, 4, Infinity].map((end) => wholeNameKey(words.slice(0, end)))),
+  ];
   const nearby = (level: number, all: string[], most: number) =>
     near ? [{ all, anyOf: cellsAround(near, level), most }] : [];
   // A postcode, or part of a name such as Route 66.

@@ -47,14 +47,19 @@ async function withHouses(db: Firestore, matches: Match[]): Promise<Match[]> {
   const housed = matches.filter((match) => housesOf(match).length).map(({ place }) => place);
   const housedFurtherOn = ({ name, at }: Place) =>
     housed.some((other) => other.name === name && distanceM(other.at, at) < SAME_STREET_M);
+  /** How many typed words its house's number has: where there is a 22 A, a mere 22 misses one. */
+  const wordsFound = ({ place, numbers }: Match) =>
+    numbers.find((number) => houses.get(houseId(place.id, number)))?.length ?? 0;
+  const mostFound = Math.max(1, ...matches.map(wordsFound));
 
   return matches.flatMap((match): Match[] => {
-    const { place, numbers, misses } = match;
+    const { place, numbers } = match;
     const [house] = housesOf(match);
     if (!numbers.length) return [match];
-    if (!house) return housedFurtherOn(place) ? [] : [{ ...match, misses: misses + 1 }];
+    const misses = match.misses + Number(wordsFound(match) < mostFound);
+    if (!house) return housedFurtherOn(place) ? [] : [{ ...match, misses }];
     const name = `${house.number} ${place.name}`;
-    return [{ ...match, place: { ...place, kind: 'address', name, at: house.at } }];
+    return [{ ...match, misses, place: { ...place, kind: 'address', name, at: house.at } }];
   });
 }
 
