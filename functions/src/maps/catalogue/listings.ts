@@ -17,7 +17,7 @@ export interface Listing extends CatalogueItem {
 export const listingsIn = (db: Firestore) => db.collection('catalogue');
 export const picturesIn = (db: Firestore) => db.collection('cataloguePictures');
 /** How many maps each region has, by its name. */
-export const regionCountsIn = (db: Firestore) => db.doc('catalogueFacets/regions');
+export const regionCountsIn = (db: Firestore) => db.collection('catalogueFacets').doc('regions');
 
 export const COVER_LEVELS = [1, 2, 3, 4, 5, 6, 7, 8];
 
