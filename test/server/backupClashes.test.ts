@@ -65,6 +65,10 @@ test('no feature passes into the layer of another account', async () => {
   );
   await expect(move(mine, layerId)).rejects.toThrow('another account');
   await expect(move(theirs, mine.layerId)).rejects.toThrow('another account');
+
+  const { ownerId, ...archived } = one.layers.get(layerId);
+  await one.importData((batch) => batch.addLayer({ ...archived, updatedAt: Date.now() }));
+  expect(one.layers.get(layerId).ownerId).toBe(ownerId);
 });
 
 test('a feature whose deletion a kill swallowed does not block a restore once its layer is gone', async () => {
@@ -77,6 +81,19 @@ test('a feature whose deletion a kill swallowed does not block a restore once it
   await one.sync();
   expect(Object.keys(await freshWork(user))).toEqual(['Kept']);
 });
+
+test.each(['layer', 'page'])(
+  'a %s that the phone can no longer read comes back from the backup',
+  async (kind) => {
+    const { one: before, layerId } = await twoPhones(['Culvert'], 1);
+    const [work, { stored }] = [await before.work(), before.platform.keyValue];
+    for (const key of stored.keys()) if (key.startsWith(`field/${kind}/`)) stored.set(key, '{');
+    const one = await launchPhone(before);
+    await one.work();
+    await one.sync();
+    expect([one.layers.get(layerId).name, await one.work()]).toEqual(['Culverts', work]);
+  },
+);
 
 test('photos that a killed restore left are not swept from under the next one', async () => {
   const { user, one } = await twoPhones(['Culvert'], 2);

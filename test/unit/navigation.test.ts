@@ -137,6 +137,20 @@ describe('measuring', () => {
     await undo();
     expect(features.get(id).geometry).toEqual(geometry);
   });
+
+  test('an area that was redrawn under the editor is kept beside the edit', async () => {
+    const { features, reshape } = await launch('free');
+    const area = (west) => ({ type: 'Polygon', coordinates: [square(west, 1)] });
+    const stand = await features.add({ name: 'Stand', geometry: area(0) });
+    reshape.start(stand);
+    reshape.sketch.remove(1);
+    await features.update(stand.id, (now) => ({ ...now, geometry: area(5) }));
+    await reshape.save();
+    expect(await features.load(stand.layerId)).toMatchObject([
+      { name: 'Stand', geometry: area(5) },
+      { name: 'Stand (conflicting copy)' },
+    ]);
+  });
 });
 
 describe('stakeout', () => {

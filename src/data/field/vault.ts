@@ -103,7 +103,7 @@ export async function openVault(records: Records, hadData: () => Promise<boolean
     names: (prefix: string) => [...versions.keys()].filter((name) => name.startsWith(prefix)),
 
     /** False once any document may have been lost, so that a file with no record proves nothing. */
-    isWhole: async () => !rebuilt && !(await records.hasUnreadable(PREFIX)),
+    isWhole: async () => !rebuilt && !(await records.countUnreadable(PREFIX)),
 
     /** Undefined where the document is missing or was set aside. */
     async read<Value>(name: string, schema: ZodType<Value>): Promise<Value | undefined> {

@@ -64,7 +64,7 @@ export function createRecords(store: KeyValueStore, onUnreadable: (key: string) 
       await store.set(key, text);
     },
     remove: (doomed: readonly string[]) => store.remove(doomed),
-    /** Whether any record under the prefix was ever set aside; its files must then be kept. */
-    hasUnreadable: async (prefix: string) => (await keys(SET_ASIDE + prefix)).length > 0,
+    /** How many records under the prefix were ever set aside. Their files must be kept. */
+    countUnreadable: async (prefix = '') => (await keys(SET_ASIDE + prefix)).length,
   };
 }

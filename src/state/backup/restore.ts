@@ -1,6 +1,7 @@
 import { filesOf, type Item, pullBackup } from '@core/api/backup';
 
 import type { Link } from './link';
+import { sendDeletions } from './send';
 import { takeIn } from './takeIn';
 import { isOnPhone } from './unsent';
 
@@ -69,13 +70,16 @@ export async function restore(link: Link): Promise<string[]> {
   return dropped;
 }
 
-/** Brings back whatever the backup holds and the phone does not. The user's deletions go first. */
+/** Where the phone may have lost something, brings back all that only the backup holds. */
 export async function fillGaps(link: Link): Promise<void> {
+  const unreadable = await link.records.countUnreadable();
+  if (!link.standing().hasGaps && link.standing().unreadable === unreadable) return;
+  await sendDeletions(link);
   await pullAll(link, { after: 0, except: null }, async ({ items, layers }) => {
     const absent: Item[] = [];
     for (const item of items)
       if (item.record !== null && !(await isOnPhone(link, item))) absent.push(item);
     await store(link, absent, layers);
   });
-  await link.saveStanding({ hasGaps: false });
+  await link.saveStanding({ hasGaps: false, unreadable });
 }

@@ -21,8 +21,8 @@ async function synchronise(link: Link): Promise<void> {
   await adoptOwnerless(link, link.as.userId);
   let dropped = await restore(link);
   const { revision } = link.standing();
+  await fillGaps(link);
   await send(link);
-  if (link.standing().hasGaps) await fillGaps(link);
   if (link.standing().revision !== revision) dropped = await restore(link);
   while (dropped.length) {
     for (const id of dropped) await link.photoStore.remove(id);

@@ -1,4 +1,4 @@
-import { filesOf, type Item, type ItemName, MAX_FILES_IN_PUSH, pushBackup } from '@core/api/backup';
+import { filesOf, type Item, MAX_FILES_IN_PUSH, pushBackup } from '@core/api/backup';
 import { ApiError, ConnectionError } from '@core/api/errors';
 import { fitsOnePush, loadWith, NO_LOAD } from '@core/backup/batches';
 import { messageOf, UserError } from '@core/errors';
@@ -113,15 +113,16 @@ async function sendRecords(link: Link): Promise<Waiting> {
   return waiting;
 }
 
-async function sendDeletions(link: Link, names: ItemName[]): Promise<void> {
-  const items: Item[] = [];
-  for (const name of names) {
-    // One that is here again was undone, or was changed on another phone.
-    if (!(await isOnPhone(link, name)))
-      items.push({ ...name, record: null, layerId: null, parts: [], pictures: [] });
-  }
-  await push(link, items);
-}
+export const sendDeletions = (link: Link) =>
+  link.deletions.drain(link.as.userId, async (names) => {
+    const items: Item[] = [];
+    for (const name of names) {
+      // One that is here again was undone, or was changed on another phone.
+      if (!(await isOnPhone(link, name)))
+        items.push({ ...name, record: null, layerId: null, parts: [], pictures: [] });
+    }
+    await push(link, items);
+  });
 
 async function sendFiles(link: Link, waiting: Waiting): Promise<void> {
   let failures = 0;
@@ -150,6 +151,6 @@ async function sendFiles(link: Link, waiting: Waiting): Promise<void> {
 /** Records go before any photo, so that a short spell of signal saves a whole day's positions. */
 export async function send(link: Link): Promise<void> {
   const waiting = await sendRecords(link);
-  await link.deletions.drain(link.as.userId, (names) => sendDeletions(link, names));
+  await sendDeletions(link);
   await sendFiles(link, waiting);
 }

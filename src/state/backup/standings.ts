@@ -13,6 +13,8 @@ const standingSchema = z.object({
   openPushId: z.string().nullable().default(null),
   /** Something may have left the phone while this account was signed out. */
   hasGaps: z.boolean().default(false),
+  /** How many of the phone's records were unreadable when its gaps were last filled. */
+  unreadable: z.number().default(0),
 });
 export type Standing = z.infer<typeof standingSchema>;
 

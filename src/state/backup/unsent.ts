@@ -32,7 +32,8 @@ export async function unsentOf(stores: Stores, userId: string) {
 
 export async function isOnPhone(stores: Stores, { kind, id }: ItemName): Promise<boolean> {
   if (kind === 'feature') return (await stores.features.find(id)) !== undefined;
-  if (kind === 'layer') return Object.hasOwn(stores.layers.getState().layers, id);
+  // A layer that was rebuilt from its features has no time, and is not the real one.
+  if (kind === 'layer') return Boolean(stores.layers.getState().layers[id]?.updatedAt);
   const held = kind === 'track' ? await stores.tracks.list() : stores.symbolSets.getState().sets;
   return held.some((each) => each.id === id);
 }

@@ -61,7 +61,9 @@ export function createImportData(
     const batch: ImportBatch = {
       addReceipt: (id) => void receipts.set(receiptDocument(id), true),
       addLayer(wanted) {
-        const layer = layerStore.complete(wanted, layers.length);
+        // A newer copy must not hand an account's layer, with all that is in it, to another.
+        const ownerId = layerStore.getState().layers[wanted.id ?? '']?.ownerId ?? wanted.ownerId;
+        const layer = layerStore.complete({ ...wanted, ownerId }, layers.length);
         layers.push(layer);
         return layer;
       },

@@ -1,8 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
+import { conflictingCopy } from '@core/backup/reconcile';
 import { pathsOf } from '@core/features/geometry';
 import { partOf, withPart } from '@core/measure/geometry';
 import { type Feature, type Geometry, placedAt } from '@core/model/feature';
+import { isSame } from '@core/model/stamps';
+import type { Base } from '@state/base';
 import type { FieldData } from '@state/fieldData';
 
 import { createSketch } from './sketch';
@@ -15,7 +18,7 @@ interface Editing {
 }
 
 /** Edits the vertices of a saved line or area, one part or hole at a time. */
-export function createReshape({ features }: FieldData) {
+export function createReshape({ features, platform }: Base & FieldData) {
   const store = createStore<{ editing: Editing | null }>(() => ({ editing: null }));
   const sketch = createSketch();
 
@@ -53,7 +56,14 @@ export function createReshape({ features }: FieldData) {
       const { editing } = store.getState();
       if (!editing) return undefined;
       const geometry = drawn(editing);
-      const undo = await features.update(editing.feature.id, (now) => placedAt(now, { geometry }));
+      const { id, geometry: opened } = editing.feature;
+      const undo = await features.change(() => {
+        const now = features.get(id);
+        if (now && isSame(now.geometry, opened)) return { update: [placedAt(now, { geometry })] };
+        // Another phone has redrawn or deleted it meanwhile.
+        const own = placedAt({ ...editing.feature, photos: [] }, { geometry });
+        return { update: [now ? conflictingCopy(own, platform.device.newId()) : own] };
+      });
       stop();
       return undo;
     },
