@@ -1,15 +1,14 @@
 import { distanceToBboxM } from '@core/geo/bbox';
 import type { LonLat } from '@core/geo/types';
+import { foldText } from '@core/text/search';
 
 import { shortYears } from './names';
 import { allSystems, findSystem, type System } from './table';
 
 /** Lower-case words with digits split from letters, so that "wgs84 utm10n" finds "WGS 84 / UTM zone 10N". */
 const wordsOf = (text: string): string[] =>
-  shortYears(text)
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]|state.?plane|\b(epsg|esri)\b/g, '')
+  foldText(shortYears(text))
+    .replace(/state.?plane|\b(epsg|esri)\b/g, '')
     .match(/[a-z]+|\d+/g) ?? [];
 
 let index: { system: System; words: string }[] | undefined;

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
+import { boxesOverlap, joinBoxes } from '@core/geo/bbox';
 import { distanceM } from '@core/geo/sphere';
 
 import { attributeOf, readAttribute } from './attributes';
 import { RUN_LENGTH, settle, withEdit } from './contents';
 import { readExif } from './exif';
-import { bboxOf, boxesOverlap, joinBoxes } from './geometry';
+import { bboxOf } from './geometry';
 import { nextName } from './naming';
 import { nearby } from './nearby';
 

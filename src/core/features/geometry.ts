@@ -1,7 +1,7 @@
 import type { Position } from 'geojson';
 
-import { nearestTurn, wrap180 } from '@core/geo/angles';
-import { bboxCentre, unwrapBbox } from '@core/geo/bbox';
+import { nearestTurn } from '@core/geo/angles';
+import { bboxCentre, wrapBbox } from '@core/geo/bbox';
 import type { Bbox, LonLat } from '@core/geo/types';
 import type { Geometry } from '@core/model/feature';
 import type { GeometryType } from '@core/model/layer';
@@ -42,9 +42,6 @@ export function pathsOf(geometry: Geometry): Position[][] {
   }
 }
 
-const boxOf = (west: number, south: number, east: number, north: number): Bbox =>
-  east - west >= 360 ? [-180, south, 180, north] : [wrap180(west), south, wrap180(east), north];
-
 /** Each step from one vertex to the next goes the short way round the world. */
 export function bboxOf(geometry: Geometry): Bbox {
   let west = Infinity;
@@ -62,21 +59,7 @@ export function bboxOf(geometry: Geometry): Bbox {
       if (position[1] > north) north = position[1];
     }
   }
-  return boxOf(west, south, east, north);
-}
-
-/** The box that holds both, joined across the narrower gap. */
-export function joinBoxes(one: Bbox | null, other: Bbox): Bbox {
-  if (!one) return other;
-  const east = one[2] < one[0] ? one[2] + 360 : one[2];
-  const otherEast = other[2] < other[0] ? other[2] + 360 : other[2];
-  const shift = 360 * Math.round((one[0] + east - other[0] - otherEast) / 720);
-  return boxOf(
-    Math.min(one[0], other[0] + shift),
-    Math.min(one[1], other[1]),
-    Math.max(east, otherEast + shift),
-    Math.max(one[3], other[3]),
-  );
+  return wrapBbox(west, south, east, north);
 }
 
 /** One point that stands for the geometry: a middle vertex, or the centre of an area's box. */
@@ -88,13 +71,3 @@ export function anchorOf(geometry: Geometry): LonLat {
 
 export const vertexCount = (geometry: Geometry): number =>
   geometry.type === 'Point' ? 1 : pathsOf(geometry).reduce((sum, path) => sum + path.length, 0);
-
-export function boxesOverlap(one: Bbox, other: Bbox): boolean {
-  const [west, south, east, north] = unwrapBbox(one);
-  const [otherWest, otherSouth, otherEast, otherNorth] = unwrapBbox(other);
-  return (
-    south <= otherNorth &&
-    otherSouth <= north &&
-    [-360, 0, 360].some((shift) => west <= otherEast + shift && otherWest + shift <= east)
-  );
-}

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
+import { joinBoxes } from '@core/geo/bbox';
 import { bboxSchema } from '@core/geo/types';
 import type { Feature } from '@core/model/feature';
 
-import { bboxOf, joinBoxes, vertexCount } from './geometry';
+import { bboxOf, vertexCount } from './geometry';
 
 /** What is known of a layer's features without reading them. */
 export const tallySchema = z.object({

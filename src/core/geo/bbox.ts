@@ -34,3 +34,31 @@ export function distanceToBboxM(bbox: Bbox, point: LonLat): number {
   const { from, nearest } = nearestInBbox(bbox, point);
   return distanceM(from, nearest);
 }
+
+/** The box between edges that may lie past 180°. */
+export const wrapBbox = (west: number, south: number, east: number, north: number): Bbox =>
+  east - west >= 360 ? [-180, south, 180, north] : [wrap180(west), south, wrap180(east), north];
+
+/** The box that holds both, joined across the narrower gap. */
+export function joinBoxes(one: Bbox | null, other: Bbox): Bbox {
+  if (!one) return other;
+  const east = one[2] < one[0] ? one[2] + 360 : one[2];
+  const otherEast = other[2] < other[0] ? other[2] + 360 : other[2];
+  const shift = 360 * Math.round((one[0] + east - other[0] - otherEast) / 720);
+  return wrapBbox(
+    Math.min(one[0], other[0] + shift),
+    Math.min(one[1], other[1]),
+    Math.max(east, otherEast + shift),
+    Math.max(one[3], other[3]),
+  );
+}
+
+export function boxesOverlap(one: Bbox, other: Bbox): boolean {
+  const [west, south, east, north] = unwrapBbox(one);
+  const [otherWest, otherSouth, otherEast, otherNorth] = unwrapBbox(other);
+  return (
+    south <= otherNorth &&
+    otherSouth <= north &&
+    [-360, 0, 360].some((shift) => west <= otherEast + shift && otherWest + shift <= east)
+  );
+}

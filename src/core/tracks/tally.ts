@@ -1,4 +1,5 @@
-import { bboxOf, joinBoxes } from '@core/features/geometry';
+import { bboxOf } from '@core/features/geometry';
+import { joinBoxes } from '@core/geo/bbox';
 import { lineLengthM } from '@core/geo/measure';
 import { placeOf, type Track, type TrackPoint } from '@core/model/track';
 

@@ -2,8 +2,7 @@ import { useCallback } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 import { useStore } from 'zustand';
 
-import { joinBoxes } from '@core/features/geometry';
-import { bboxCentre } from '@core/geo/bbox';
+import { bboxCentre, joinBoxes } from '@core/geo/bbox';
 import type { Bbox } from '@core/geo/types';
 import { fitCamera, type Size, toScreen, type Viewport } from '@core/scene/camera';
 import { bboxPath } from '@core/scene/locator';

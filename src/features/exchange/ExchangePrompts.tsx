@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { joinBoxes } from '@core/features/geometry';
+import { joinBoxes } from '@core/geo/bbox';
 import type { Bbox } from '@core/geo/types';
 import { QuestionSheet } from '@features/import/QuestionSheet';
 import { useGoToMap } from '@features/map/useGoToMap';

@@ -1,8 +1,8 @@
 import { memo, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { boxesOverlap } from '@core/features/geometry';
 import { indexOf } from '@core/features/nearby';
+import { boxesOverlap } from '@core/geo/bbox';
 import type { Feature } from '@core/model/feature';
 import type { Layer } from '@core/model/layer';
 import { visibleBbox } from '@core/scene/camera';

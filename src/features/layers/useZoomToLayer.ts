@@ -1,4 +1,5 @@
-import { bboxOf, joinBoxes } from '@core/features/geometry';
+import { bboxOf } from '@core/features/geometry';
+import { joinBoxes } from '@core/geo/bbox';
 import type { Bbox } from '@core/geo/types';
 import { forEachPaced } from '@core/pace';
 import { useGoToMap } from '@features/map/useGoToMap';

@@ -1,4 +1,5 @@
-import { bboxOf, boxesOverlap } from '@core/features/geometry';
+import { bboxOf } from '@core/features/geometry';
+import { boxesOverlap } from '@core/geo/bbox';
 import type { Feature } from '@core/model/feature';
 import { visibleBbox } from '@core/scene/camera';
 import { useGoToMap } from '@features/map/useGoToMap';

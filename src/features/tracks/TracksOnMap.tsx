@@ -2,8 +2,8 @@ import { memo, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { boxesOverlap } from '@core/features/geometry';
 import { edgeDistanceM } from '@core/features/nearby';
+import { boxesOverlap } from '@core/geo/bbox';
 import { metresPerPoint, visibleBbox } from '@core/scene/camera';
 import { type DrawnTrack, trackLayers, trackSource } from '@core/scene/trackOverlay';
 import { MapOverlay, useMapTap } from '@features/map/mapStage';

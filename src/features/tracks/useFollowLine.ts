@@ -1,4 +1,5 @@
-import { bboxOf, joinBoxes, lonLatOf, pathsOf } from '@core/features/geometry';
+import { bboxOf, lonLatOf, pathsOf } from '@core/features/geometry';
+import { joinBoxes } from '@core/geo/bbox';
 import type { Feature } from '@core/model/feature';
 import { useGoToMap } from '@features/map/useGoToMap';
 import { useApp } from '@features/shell/appContext';

@@ -1,6 +1,6 @@
 import type { ReadEvent, ReadInput, VectorJobs } from '@core/engine/vectorJobs';
 import { FORMATS } from '@core/exchange/formats';
-import { joinBoxes } from '@core/features/geometry';
+import { joinBoxes } from '@core/geo/bbox';
 import type { Bbox } from '@core/geo/types';
 import type { NewFeature } from '@core/model/feature';
 import type { Photo } from '@core/model/photo';

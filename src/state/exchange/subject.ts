@@ -1,7 +1,7 @@
 import { UserError } from '@core/errors';
 import type { Bundle, ExportLayer, ExportTrack } from '@core/exchange/write/bundle';
-import { bboxOf, joinBoxes } from '@core/features/geometry';
-import { bboxCentre } from '@core/geo/bbox';
+import { bboxOf } from '@core/features/geometry';
+import { bboxCentre, joinBoxes } from '@core/geo/bbox';
 import type { Bbox } from '@core/geo/types';
 import { bestMapAt, sheetCovers } from '@core/library/coverage';
 
