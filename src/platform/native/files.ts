@@ -4,8 +4,11 @@ import { readAsStringAsync, writeAsStringAsync } from 'expo-file-system/legacy';
 import { DISK_FULL, UserError } from '@core/errors';
 import type { FileStore } from '@platform/files';
 
-const fileAt = (path: string) => new File(Paths.document, path);
-const folderAt = (path: string) => new Directory(Paths.document, path);
+// The library leaves square brackets as they are, and Android then refuses the address.
+const uriOf = (path: string) =>
+  Paths.document.uri + path.split('/').map(encodeURIComponent).join('/');
+const fileAt = (path: string) => new File(uriOf(path));
+const folderAt = (path: string) => new Directory(uriOf(path));
 const entryAt = (path: string) => [fileAt(path), folderAt(path)].find((entry) => entry.exists);
 
 function writable(path: string): File {
@@ -14,47 +17,52 @@ function writable(path: string): File {
   return file;
 }
 
-function withHandle<Result>(
-  path: string,
-  mode: FileMode,
-  offset: number,
-  act: (handle: FileHandle) => Result,
-) {
-  const handle = fileAt(path).open(mode);
+function withHandle<Result>(file: File, mode: FileMode, act: (handle: FileHandle) => Result) {
+  const handle = file.open(mode);
   try {
-    handle.offset = offset;
     return act(handle);
   } finally {
     handle.close();
   }
 }
 
-function put(path: string, content: Uint8Array | string, append: boolean): void {
+/** Only a handle reports a full disk: `File.write` stops short on Android and crashes on iOS. */
+function put(path: string, content: Uint8Array | string, mode: FileMode): void {
   const file = writable(path);
-  const before = append && file.exists ? file.size : 0;
-  file.write(content, { append });
-  // Android writes bytes with one channel call, which stops short on a full disk and says nothing.
-  if (typeof content !== 'string' && file.size !== before + content.length)
-    throw new UserError(DISK_FULL);
+  if (!file.exists) file.create();
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  withHandle(file, mode, (handle) => handle.writeBytes(bytes));
 }
 
 // iOS hands over a picked or opened file as a copy in an Inbox folder, which is ours to clear.
 const IOS_INBOX = /^file:.*\/(Documents\/Inbox|tmp\/[^/]+-Inbox)\//;
 
+/** Other apps write too, between a look at the free space and our own write. */
+const SPARE_BYTES = 8e6;
+
 export const nativeFiles: FileStore = {
-  uri: (path) => fileAt(path).uri,
+  uri: uriOf,
   size: async (path) => entryAt(path)?.size ?? null,
   read: async (path, offset, length) =>
-    withHandle(path, FileMode.ReadOnly, offset, (handle) => handle.readBytes(length)),
+    withHandle(fileAt(path), FileMode.ReadOnly, (handle) => {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    }),
   // Only the legacy calls do base64 for part of a file, and off the JavaScript thread.
   readBase64: (path, position, length) =>
-    readAsStringAsync(fileAt(path).uri, { encoding: 'base64', position, length }),
-  appendBase64: async (path, base64) =>
-    writeAsStringAsync(writable(path).uri, base64, { encoding: 'base64', append: true }),
-  write: async (path, content) => put(path, content, false),
-  append: async (path, content) => put(path, content, true),
+    readAsStringAsync(uriOf(path), { encoding: 'base64', position, length }),
+  async appendBase64(path, base64) {
+    // On iOS this call, too, would crash on a full disk.
+    if (Paths.availableDiskSpace < base64.length + SPARE_BYTES) throw new UserError(DISK_FULL);
+    await writeAsStringAsync(writable(path).uri, base64, { encoding: 'base64', append: true });
+  },
+  write: async (path, content) => put(path, content, FileMode.Truncate),
+  append: async (path, content) => put(path, content, FileMode.Append),
   patch: async (path, offset, bytes) =>
-    withHandle(path, FileMode.ReadWrite, offset, (handle) => handle.writeBytes(bytes)),
+    withHandle(fileAt(path), FileMode.ReadWrite, (handle) => {
+      handle.offset = offset;
+      handle.writeBytes(bytes);
+    }),
   async copyIn(uri, path) {
     const outside = new File(uri);
     await outside[IOS_INBOX.test(uri) ? 'move' : 'copy'](writable(path), { overwrite: true });
