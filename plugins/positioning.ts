@@ -20,7 +20,8 @@ export const POSITIONING_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
         'Backsight shows where you stand on your maps, and records your placemarks and tracks.',
       locationAlwaysAndWhenInUsePermission: ALWAYS,
       locationAlwaysPermission: ALWAYS,
-      motionUsagePermission: false,
+      // Never shown. The library links Core Motion, and the App Store refuses that with no text.
+      motionUsagePermission: 'Backsight does not read your motion or fitness activity.',
       isIosBackgroundLocationEnabled: true,
       isAndroidBackgroundLocationEnabled: true,
       isAndroidForegroundServiceEnabled: true,

@@ -37,6 +37,7 @@ test('iOS is asked for exactly what the app uses, each in the app’s own words'
     'LocationAlways',
     'LocationAlwaysAndWhenInUse',
     'LocationWhenInUse',
+    'Motion',
     'PhotoLibrary',
   ]);
   for (const [, text] of reasons) expect(text).toMatch(/^Backsight /);

@@ -5,6 +5,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Linking, Share } from 'react-native';
@@ -51,10 +52,12 @@ export const nativeDevice: Device = {
   },
   onOpenWith(listener) {
     const offer = (uri: string | null) => {
-      if (uri && isFileUri(uri))
-        listener({ uri, name: fileNameOfUri(uri), sizeBytes: new File(uri).size || null });
+      if (!uri || !isFileUri(uri)) return;
+      clearInitialURL();
+      listener({ uri, name: fileNameOfUri(uri), sizeBytes: new File(uri).size || null });
     };
-    void Linking.getInitialURL().then(offer);
+    // React Native's own first address misses one that came during launch, and is never forgotten.
+    offer(getLinkingURL());
     const subscription = Linking.addEventListener('url', ({ url }) => offer(url));
     return () => subscription.remove();
   },
