@@ -10,7 +10,7 @@ export const MAX_ITEMS = 200;
 export const MAX_FILES_IN_PUSH = 1000;
 
 /** A longer record is sent as a file. */
-export const MAX_RECORD_CHARS = 50_000;
+export const MAX_ITEM_CHARS = 50_000;
 
 const KINDS = ['symbolSet', 'layer', 'feature', 'track'] as const;
 
@@ -19,7 +19,7 @@ const itemSchema = z.object({
   kind: z.enum(KINDS),
   id: idSchema,
   /** Null once it is deleted. */
-  record: z.string().max(MAX_RECORD_CHARS).nullable(),
+  record: z.string().max(MAX_ITEM_CHARS).nullable(),
   layerId: idSchema.nullable().default(null),
   /** Files without which the record is no use, so it is stored only once they are. */
   parts: z.array(idSchema).default([]),

@@ -1,6 +1,7 @@
 import { z, type ZodType } from 'zod';
 
 import { pacer } from '@core/pace';
+import { parseJson } from '@core/text/json';
 import { MAX_RECORD_CHARS, type Records } from '@data/storage/records';
 
 const PREFIX = 'field/';
@@ -29,14 +30,6 @@ export interface Watched {
 }
 
 export type Vault = Awaited<ReturnType<typeof openVault>>;
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 /**
  * Named documents of any size, several of which change at once or not at all. A commit writes new

@@ -6,6 +6,7 @@ import { UserError } from '@core/errors';
 import { bboxCentre, bboxContains } from '@core/geo/bbox';
 import type { GoogleSource, XyzSource } from '@core/model/onlineSource';
 import type { TileWindow } from '@core/scene/onlineOverlay';
+import { parseJson } from '@core/text/json';
 import type { Locale } from '@platform/device';
 import type { GoogleTileAccess } from '@platform/onlineMaps';
 
@@ -39,13 +40,7 @@ interface Session {
 
 class SessionExpired extends UserError {}
 
-function jsonIn(body: ArrayBuffer): unknown {
-  try {
-    return JSON.parse(new TextDecoder().decode(body));
-  } catch {
-    return null;
-  }
-}
+const jsonIn = (body: ArrayBuffer) => parseJson(new TextDecoder().decode(body));
 
 function inPlainWords(status: number, body: ArrayBuffer): UserError {
   const { message = '', errors = [] } = refusalSchema.safeParse(jsonIn(body)).data?.error ?? {};

@@ -1,6 +1,7 @@
 import type { ZodType } from 'zod';
 
 import { UserError } from '@core/errors';
+import { parseJson } from '@core/text/json';
 import type { KeyValueStore } from '@platform/keyValue';
 
 const FORMAT_VERSION = 1;
@@ -11,14 +12,6 @@ export const MAX_RECORD_CHARS = 600_000;
 
 export type Records = ReturnType<typeof createRecords>;
 
-function unwrap(text: string): { format?: unknown; data?: unknown } {
-  try {
-    return Object(JSON.parse(text));
-  } catch {
-    return {};
-  }
-}
-
 /**
  * Versioned, validated JSON in the key-value store. A record that cannot be read is moved under
  * `unreadable/`, where no later write can touch it, and reported through `onUnreadable`.
@@ -26,7 +19,7 @@ function unwrap(text: string): { format?: unknown; data?: unknown } {
 export function createRecords(store: KeyValueStore, onUnreadable: (key: string) => void) {
   async function decode<Value>(key: string, text: string | null, schema: ZodType<Value>) {
     if (text === null) return undefined;
-    const { format, data } = unwrap(text);
+    const { format, data }: Record<string, unknown> = Object(parseJson(text));
     if (typeof format === 'number' && format > FORMAT_VERSION) {
       throw new UserError(
         'A newer version of Backsight saved this data. Update the app to open it.',

@@ -29,9 +29,3 @@ export interface Link extends Stores {
   /** Something has gone through. */
   progressed: (doing: 'restoring' | 'sending') => void;
 }
-
-const [FIRST_WAIT_MS, LONGEST_WAIT_MS] = [2000, 15 * 60_000];
-
-/** Doubles with each try, and is spread so that phones which failed together do not retry together. */
-export const backoffMs = (tries: number): number =>
-  Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** (tries - 1)) * (0.75 + Math.random() / 2);

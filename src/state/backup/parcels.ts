@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { type Item, MAX_RECORD_CHARS } from '@core/api/backup';
+import { type Item, MAX_ITEM_CHARS } from '@core/api/backup';
 import { portable, writeRecord } from '@core/backup/record';
 import type { Feature } from '@core/model/feature';
 import type { Layer } from '@core/model/layer';
@@ -42,7 +42,7 @@ export function parcelOf(
   ]);
   const points = 'pointCount' in source ? partId(id, source.pointCount, source.bbox) : undefined;
   const whole = writeRecord({ data: portable(source), points });
-  const file = whole.length > MAX_RECORD_CHARS ? partId(id, updatedAt) : undefined;
+  const file = whole.length > MAX_ITEM_CHARS ? partId(id, updatedAt) : undefined;
 
   async function pathOf(fileId: string): Promise<string> {
     const picture = pictures.get(fileId);

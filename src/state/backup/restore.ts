@@ -1,8 +1,8 @@
 import { filesOf, type Item, pullBackup } from '@core/api/backup';
 
 import type { Link } from './link';
+import { receiveItems } from './receiveItems';
 import { sendDeletions } from './send';
-import { takeIn } from './takeIn';
 import { isOnPhone } from './unsent';
 
 const MOST_PAGES_AT_ONCE = 32;
@@ -49,7 +49,7 @@ async function pullAll(
 async function store(link: Link, items: Item[], layers: Item[]): Promise<void> {
   if (!items.length) return;
   link.progressed('restoring');
-  if (await takeIn(link, items, layers)) {
+  if (await receiveItems(link, items, layers)) {
     link.notices.show(
       'Some work was also changed on another phone. Both are kept: look for “conflicting copy”.',
     );

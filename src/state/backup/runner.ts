@@ -1,9 +1,10 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
+import { backoffMs } from '@core/backoff';
 import { messageOf } from '@core/errors';
 
-import { backoffMs, type Link, type Setback } from './link';
+import type { Link, Setback } from './link';
 import { fillGaps, restore } from './restore';
 import { send } from './send';
 import { adoptOwnerless } from './unsent';

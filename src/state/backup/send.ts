@@ -1,10 +1,11 @@
 import { filesOf, type Item, MAX_FILES_IN_PUSH, pushBackup } from '@core/api/backup';
 import { ApiError, ConnectionError } from '@core/api/errors';
+import { backoffMs } from '@core/backoff';
 import { fitsOnePush, loadWith, NO_LOAD } from '@core/backup/batches';
 import { messageOf, UserError } from '@core/errors';
 import { pacer } from '@core/pace';
 
-import { backoffMs, type Link } from './link';
+import type { Link } from './link';
 import { type Parcel, parcelOf } from './parcels';
 import { isOnPhone, unsentOf } from './unsent';
 

@@ -8,7 +8,7 @@ import { symbolPath, type SymbolSet, symbolSetSchema } from '@core/model/symbolS
 import { trackSchema } from '@core/model/track';
 
 import type { Link } from './link';
-import { receiveTrack, removeTrack } from './restoreTracks';
+import { receiveTrack, removeTrack } from './receiveTracks';
 
 /** Null where a later revision has dropped the file. */
 async function fetchText(
@@ -53,7 +53,7 @@ async function withPictures(
 }
 
 /** Gives the number of things that were changed on both phones. */
-export async function takeIn(link: Link, items: Item[], homes: Item[]): Promise<number> {
+export async function receiveItems(link: Link, items: Item[], homes: Item[]): Promise<number> {
   const values = async <Value>(from: Item[], kind: Item['kind'], schema: ZodType<Value>) =>
     (await open(link, from, kind, schema)).map(({ value }) => value);
   const removed = (kind: Item['kind']) =>
