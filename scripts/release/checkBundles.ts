@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
+
+import { MOST_HTML_BYTES } from '@platform/native/webViewLimit';
 
 import { expoCli } from '../../dev/expoCli';
 
@@ -44,6 +46,8 @@ async function main(): Promise<void> {
     ...PLATFORMS.flatMap((name) => ['--platform', name]),
   ]);
   for (const platform of PLATFORMS) await check(platform);
+  const { size } = await stat(path.join(ROOT, 'assets/generated/engine.html'));
+  assert(size <= MOST_HTML_BYTES, 'The engine’s page is too large for Android’s WebView');
 }
 
 void main();

@@ -1,4 +1,5 @@
 import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 
 import { nativePrinting } from './printing';
 
@@ -24,4 +25,10 @@ test('the PDF is printed on the given paper, taken in, and cleared from the cach
   );
   expect(copyIn).toHaveBeenCalledWith('file:///cache/1.pdf', 'tmp/report.pdf');
   expect(mockDeleted).toEqual(['file:///cache/1.pdf']);
+});
+
+test('a report that Android would print blank is refused', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const { toPdf } = nativePrinting({ copyIn: jest.fn() }).printer;
+  await expect(toPdf('é'.repeat(8e6), {}, 'tmp/report.pdf')).rejects.toThrow(/too large/);
 });
