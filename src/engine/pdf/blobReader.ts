@@ -1,7 +1,7 @@
 declare const FileReaderSync: new () => { readAsArrayBuffer(blob: Blob): ArrayBuffer };
 
-const BLOCK_BYTES = 256 << 10;
-const KEPT_BLOCKS = 32;
+const BLOCK_BYTES = 1 << 20;
+const KEPT_BLOCKS = 12;
 
 /**
  * Reads a Blob without waiting, in a worker. PDFium asks for 512 bytes at a time and each real read
@@ -13,7 +13,8 @@ export function blobReader(blob: Blob): (offset: number, into: Uint8Array) => vo
 
   function blockAt(start: number) {
     const block =
-      recent.get(start) ?? new Uint8Array(reader.readAsArrayBuffer(blob.slice(start, start + BLOCK_BYTES)));
+      recent.get(start) ??
+      new Uint8Array(reader.readAsArrayBuffer(blob.slice(start, start + BLOCK_BYTES)));
     recent.delete(start);
     recent.set(start, block);
     if (recent.size > KEPT_BLOCKS) recent.delete(recent.keys().next().value!);

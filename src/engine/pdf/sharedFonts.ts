@@ -31,13 +31,16 @@ export async function withSharedFonts(pdf: PDF, pageIndex: number): Promise<Uint
   }
 
   const names = [...forms.keys()];
-  if (
-    names.filter((_, at) => at % SAMPLE_STEP === 0).flatMap(copiesIn).length * SAMPLE_STEP <
-    names.length / 8
-  )
-    return null;
+  // A layer's labels stand together, so only the forms around a sampled label are worth parsing.
+  const isLabel = names
+    .filter((_, at) => at % SAMPLE_STEP === 0)
+    .map((form) => copiesIn(form).length > 0);
+  const nearLabels = names.filter(
+    (_, at) => isLabel[Math.floor(at / SAMPLE_STEP)] || isLabel[Math.ceil(at / SAMPLE_STEP)],
+  );
+  if (nearLabels.length < MANY_FORMS) return null;
   const shared = new Map<string, PdfRef>();
-  for (const { fonts, name, font, text } of names.flatMap(copiesIn)) {
+  for (const { fonts, name, font, text } of nearLabels.flatMap(copiesIn)) {
     const ref = shared.get(text) ?? pdf.register(font.clone());
     shared.set(text, ref);
     fonts.set(name, ref);
