@@ -1,4 +1,4 @@
-import { imageMeta } from 'image-meta';
+import { imageDimensionsFromData } from 'image-dimensions';
 
 import { UserError } from '@core/errors';
 import type { InputFile } from '@engine/job';
@@ -18,7 +18,7 @@ export async function openPhoto(file: InputFile): Promise<Picture<Blob>> {
   const bytes = await file.read(0, file.size);
   const recipe = new Blob([bytes]);
   try {
-    const { width = 0, height = 0 } = imageMeta(bytes);
+    const { width = 0, height = 0 } = imageDimensionsFromData(bytes) ?? {};
     if (width * height > MAX_MEGAPIXELS * 1e6) throw new UserError(TOO_LARGE);
     const upright = await createImageBitmap(recipe);
     const picture = { widthPx: upright.width, heightPx: upright.height, recipe, maxReaders: 1 };
