@@ -7,6 +7,7 @@ import { browserPositioning } from '../positioning';
 import { browserPrinting } from '../printing';
 import { browserServices } from '../services';
 import { BrowserMapView, loadMapWorker } from './BrowserMapView';
+import { browserCalendar } from './calendar';
 import { browserDevice } from './device';
 import { createBrowserFiles } from './files';
 import { browserKeyValue } from './keyValue';
@@ -20,6 +21,7 @@ export async function createBrowserPlatform(): Promise<Platform> {
   ]);
   return {
     device: browserDevice,
+    calendar: browserCalendar,
     files: createBrowserFiles(),
     keyValue: browserKeyValue,
     engineHost,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { Calendar } from './calendar';
 import type { Device } from './device';
 import type { EngineHost } from './engine';
 import type { FileStore } from './files';
@@ -14,6 +15,7 @@ import type { Services } from './services';
 /** Everything outside the app's own code. An entry point builds one and hands it in. */
 export interface Platform extends Positioning, Media, Services, OnlineMaps, Printing {
   device: Device;
+  calendar: Calendar;
   files: FileStore;
   keyValue: KeyValueStore;
   engineHost: EngineHost;

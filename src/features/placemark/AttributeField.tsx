@@ -1,12 +1,11 @@
-import dayjs from 'dayjs';
 import { Platform } from 'react-native';
 
-import { DATE_FORMAT } from '@core/features/attributes';
 import type { Field } from '@core/model/layer';
-import { Button } from '@ui/Button';
 import { SelectField } from '@ui/SelectField';
 import { Text } from '@ui/Text';
 import { TextField } from '@ui/TextField';
+
+import { DateField } from './DateField';
 
 interface Props {
   field: Field;
@@ -32,20 +31,7 @@ export function AttributeField({
     case 'number':
       return <TextField {...input} keyboardType={DIGITS} />;
     case 'date':
-      return (
-        <TextField
-          {...input}
-          keyboardType={DIGITS}
-          placeholder={DATE_FORMAT}
-          control={
-            <Button
-              kind="text"
-              label="Today"
-              onPress={() => onChange(dayjs().format(DATE_FORMAT))}
-            />
-          }
-        />
-      );
+      return <DateField {...input} keyboardType={DIGITS} />;
     case 'choice':
       return (
         <>

@@ -1,5 +1,6 @@
 import type { Platform } from '@platform/platform';
 
+import { nativeCalendar } from './calendar';
 import { nativeDevice } from './device';
 import { createWebViewEngine } from './engine';
 import { nativeFiles } from './files';
@@ -14,6 +15,7 @@ import { nativeServices } from './services';
 export function createNativePlatform(): Platform {
   return {
     device: nativeDevice,
+    calendar: nativeCalendar,
     files: nativeFiles,
     keyValue: nativeKeyValue,
     engineHost: createWebViewEngine(),

@@ -56,6 +56,7 @@ export function testPlatform({ files = memoryFiles(), keyValue = memoryKeyValue(
     keyValue,
     engineHost: noEngine,
     MapView: () => null,
+    calendar: { View: () => null },
     ...testPositioning(),
     ...testMedia(files),
     ...testServices(),
