@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useColours } from './theme';
 import { radius } from './tokens';
 
+export const THUMB_PT = 56;
+
 interface Props {
   uri?: string | null;
   size?: number;
@@ -13,7 +15,7 @@ interface Props {
 }
 
 /** The rounded square at the start of a row. */
-export function Thumb({ uri, size = 56, children }: Props) {
+export function Thumb({ uri, size = THUMB_PT, children }: Props) {
   const { surface, hairline } = useColours();
   return (
     <View

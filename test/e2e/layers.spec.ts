@@ -59,7 +59,7 @@ test('features are drawn with labels, and are tapped, added, edited and moved on
         .map(({ properties }) => properties.label),
     );
   await app.launch({ phone: { network: 'off' } });
-  await page.goto('/map');
+  await app.button('Go without a map').click();
   await app.map.ready();
   await app.map.panTo(at(0, 0), 15);
   await expect
@@ -98,7 +98,9 @@ test('features are drawn with labels, and are tapped, added, edited and moved on
     await app.button('Save').click();
     await expect(app.text(/could be 3 April or 4 March/)).toBeVisible();
     await app.look('placemark-attributes');
-    await app.field('Inspected').fill('3 April 2026');
+    await app.button('Calendar for Inspected').click();
+    await page.getByLabel('Calendar', { exact: true }).fill('2026-04-03');
+    await app.button('Use this date').click();
     await app.button('Save').click();
     await app.map.panTo(at(-1, 1.8));
     await app.map.expectColour(at(-1, 1.8), GREEN);

@@ -70,6 +70,11 @@ test('a boundary walk outlives a kill, is followed back, and becomes an area', a
   }
   await walk(0, 100);
   await walk(90, 200);
+  await app.button('Back').click();
+  await app.button(/^Recording · /).click();
+  await app.button('Way back').click();
+  await expect.poll(() => numberIn(figure(page, 'Remaining'))).toBeCloseTo(200, -1);
+  await app.button('Stop following').click();
 
   await app.launch();
   await expect(app.text('Recording was interrupted')).toBeVisible();

@@ -16,16 +16,10 @@ import { FenceMenu } from './FenceMenu';
 
 const TAP_REACH_PT = 14;
 
-const SAVED_LAYERS = fenceLayers('fences', {
-  on: FENCE_COLOUR,
-  off: mapInk.stale,
-  halo: mapInk.halo,
-});
-const DRAFT_LAYERS = fenceLayers('fence-draft', {
-  on: mapInk.accent,
-  off: mapInk.stale,
-  halo: mapInk.halo,
-});
+/** Fences are drawn in runs of this many, so that a change to one redraws only its run. */
+const RUN = 100;
+const SAVED_INK = { on: FENCE_COLOUR, off: mapInk.stale, halo: mapInk.halo };
+const DRAFT_LAYERS = fenceLayers('fence-draft', { ...SAVED_INK, on: mapInk.accent });
 
 const centredOn = (coordinates: LonLat) => ({ geometry: { type: 'Point', coordinates } as const });
 
@@ -36,8 +30,9 @@ const looksOf = (fences: Drawn[]) =>
 
 /** Crossing a fence changes its state and not its look, so it hands the map nothing. */
 const Outlines = memo(
-  function Outlines({ fences }: { fences: Drawn[] }) {
-    return <MapOverlay id="fences" source={fenceSource(fences)} layers={SAVED_LAYERS} />;
+  function Outlines({ id, fences }: { id: string; fences: Drawn[] }) {
+    const layers = useMemo(() => fenceLayers(id, SAVED_INK), [id]);
+    return <MapOverlay id={id} source={fenceSource(fences)} layers={layers} />;
   },
   (before, now) => looksOf(before.fences) === looksOf(now.fences),
 );
@@ -48,22 +43,34 @@ function SavedFences({ except }: { except: string | null }) {
   const openId = useStore(mapView, ({ mapId }) => mapId);
   const [tappedId, setTappedId] = useState<string | null>(null);
   const tapped = tappedId === null ? undefined : byId[tappedId];
-  const shown = Object.values(byId)
-    .map((fence) => ({ ...fence, watched: isWatched(fence, lastMapId) }))
-    .filter(({ id, watched, mapId }) => id !== except && (watched || (mapId ?? openId) === openId));
+  const all = Object.values(byId).map((fence) => ({
+    ...fence,
+    watched: isWatched(fence, lastMapId),
+  }));
+  // Split before filtering, so that hiding one fence leaves the other runs as they were.
+  const runs = Array.from({ length: Math.ceil(all.length / RUN) }, (_, run) =>
+    all
+      .slice(run * RUN, (run + 1) * RUN)
+      .filter(
+        ({ id, watched, mapId }) => id !== except && (watched || (mapId ?? openId) === openId),
+      ),
+  );
 
   // Only its edge, since a fence may cover all the ground that the user works on.
   useMapTap('areas', (at) => {
     const { viewport } = mapView.getState();
     const reachM = viewport ? TAP_REACH_PT * metresPerPoint(viewport) : 0;
-    const hit = shown.find((fence) => Math.abs(depthM(fence, at, reachM)) < reachM);
+    const hit = runs.flat().find((fence) => Math.abs(depthM(fence, at, reachM)) < reachM);
     if (hit) setTappedId(hit.id);
     return hit !== undefined;
   });
 
   return (
     <>
-      {shown.length > 0 && <Outlines fences={shown} />}
+      {runs.map(
+        (fences, run) =>
+          fences.length > 0 && <Outlines key={run} id={`fences-${run}`} fences={fences} />,
+      )}
       {tapped && <FenceMenu fence={tapped} onClose={() => setTappedId(null)} />}
     </>
   );

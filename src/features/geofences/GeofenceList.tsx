@@ -1,18 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { PLANS } from '@core/plans';
 import { sortBy } from '@core/sortBy';
 import { LocationBanner } from '@features/gps/LocationBanner';
 import { useApp } from '@features/shell/appContext';
+import { ActionRow } from '@ui/ActionRow';
 import { Banner } from '@ui/Banner';
 import { Button } from '@ui/Button';
 import { EmptyState } from '@ui/EmptyState';
 import { Screen } from '@ui/Screen';
-import { space } from '@ui/tokens';
 
 import { FenceMenu } from './FenceMenu';
 import { FenceRow } from './FenceRow';
@@ -53,16 +52,13 @@ export function GeofenceList() {
   );
   const menuFence = menuId === null ? undefined : byId[menuId];
 
-  const add = locked ? (
-    <Button
-      large
-      icon="lock-outline"
-      label="Needs Plus or Pro"
-      onPress={() => router.push('/plans')}
-    />
-  ) : (
-    <Button large icon="plus" label="New geofence" onPress={draw} />
-  );
+  const add = locked
+    ? ({
+        icon: 'lock-outline',
+        title: 'Needs Plus or Pro',
+        onPress: () => router.push('/plans'),
+      } as const)
+    : ({ icon: 'plus', title: 'New geofence', onPress: draw } as const);
   if (!newestFirst.length) {
     return (
       <EmptyState
@@ -70,7 +66,7 @@ export function GeofenceList() {
         text="No geofences yet."
         detail="Draw one round a hazard or a boundary, and Backsight alerts you when you cross it, even with the screen off."
       >
-        {add}
+        <Button icon={add.icon} label={add.title} onPress={add.onPress} />
       </EmptyState>
     );
   }
@@ -82,9 +78,9 @@ export function GeofenceList() {
         data={newestFirst}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<ActionRow {...add} />}
         renderItem={({ item }) => <FenceRow fence={item} onMenu={setMenuId} />}
       />
-      <View style={{ paddingBottom: space.lg }}>{add}</View>
       {menuFence && <FenceMenu fence={menuFence} onClose={() => setMenuId(null)} />}
     </>
   );

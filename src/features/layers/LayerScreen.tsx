@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { TYPE_NOUNS } from '@core/features/geometry';
@@ -7,6 +7,7 @@ import type { Feature } from '@core/model/feature';
 import type { Layer } from '@core/model/layer';
 import { formatNumber } from '@core/units/number';
 import { useGoToMap } from '@features/map/useGoToMap';
+import { useProTool } from '@features/plans/useProTool';
 import { Button } from '@ui/Button';
 import { EmptyState } from '@ui/EmptyState';
 import { goBack } from '@ui/goBack';
@@ -39,6 +40,7 @@ function useFound(features: readonly Feature[] | undefined, query: string) {
 
 function LayerContents({ layer }: { layer: Layer }) {
   const goToMap = useGoToMap();
+  const fields = useProTool('schemaEditing');
   const features = useFeatures(layer.id);
   const summary = useLayerSummary(layer);
   const [query, setQuery] = useState('');
@@ -55,6 +57,12 @@ function LayerContents({ layer }: { layer: Layer }) {
         detail={`${how} on the map to add one.`}
       >
         <Button label="Open the map" onPress={goToMap} />
+        <Button
+          kind="text"
+          icon={fields.locked ? 'lock-outline' : 'form-select'}
+          label="Attribute fields"
+          onPress={fields.guard(() => router.push(`/layer/${layer.id}/schema`))}
+        />
       </EmptyState>
     );
   }

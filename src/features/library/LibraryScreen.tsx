@@ -5,8 +5,11 @@ import { useStore } from 'zustand';
 import { type Arrangement, arrangeMaps } from '@core/library/arrange';
 import { useLivePosition } from '@features/gps/useLivePosition';
 import { CopyingRows } from '@features/import/CopyingRows';
+import { useGoToMap } from '@features/map/useGoToMap';
 import { useOpenPlacing } from '@features/placing/useOpenPlacing';
 import { useApp } from '@features/shell/appContext';
+import { ActionRow } from '@ui/ActionRow';
+import { Button } from '@ui/Button';
 import { Chips } from '@ui/Chips';
 import { ChoiceSheet } from '@ui/ChoiceSheet';
 import { EmptyState } from '@ui/EmptyState';
@@ -18,6 +21,8 @@ import { AddMapButtons } from './AddMapButtons';
 import { ORDER_OPTIONS, sourceFilters } from './labels';
 import { MapMenu } from './MapMenu';
 import { MapRow } from './MapRow';
+
+const NO_MAP = 'Go without a map';
 
 export function LibraryScreen() {
   const { library, position, imports, notices } = useApp();
@@ -41,6 +46,8 @@ export function LibraryScreen() {
   const menuMap = menuId === null ? undefined : maps[menuId];
 
   const openPlacing = useOpenPlacing();
+  const goToMap = useGoToMap();
+  const openWorld = () => goToMap({ mapId: null });
   async function placePhoto() {
     const id = await imports.adoptPhoto();
     if (id) openPlacing(id);
@@ -63,7 +70,9 @@ export function LibraryScreen() {
       icon="map-plus"
       text="No maps yet. Import a file or browse the catalogue."
       detail="Geospatial PDFs and GeoTIFFs open here and work with no signal."
-    />
+    >
+      <Button kind="text" icon="earth" label={NO_MAP} onPress={openWorld} />
+    </EmptyState>
   );
 
   return (
@@ -87,7 +96,7 @@ export function LibraryScreen() {
       ) : (
         <SearchField autoFocus label="Search maps" value={query} onChangeText={setQuery} />
       )}
-      {all.length > 0 && (
+      {filters.length > 2 && (
         <Chips label="Source" options={filters} value={source} onChange={setFilter} />
       )}
       <CopyingRows />
@@ -97,6 +106,9 @@ export function LibraryScreen() {
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
+          ListFooterComponent={
+            query ? null : <ActionRow icon="earth" title={NO_MAP} onPress={openWorld} />
+          }
           renderItem={({ item }) => <MapRow map={item} onMenu={setMenuId} />}
         />
       ) : (

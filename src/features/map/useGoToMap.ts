@@ -7,7 +7,7 @@ import { bestMapAt, frameAt } from '@core/library/coverage';
 import { useApp } from '@features/shell/appContext';
 
 interface Visit {
-  /** Left out, it is the open map if that covers `show`, or else the best map that does. */
+  /** Left out, it is the last map if that covers `show` or else the user, or the best that does. */
   mapId?: string | null;
   show?: LonLat | Bbox;
   tool?: string;
@@ -15,7 +15,7 @@ interface Visit {
 
 /** Goes to the map screen from anywhere, back down the stack if it is already there. */
 export function useGoToMap(): (visit?: Visit) => void {
-  const { mapView, library } = useApp();
+  const { mapView, library, position, geofences } = useApp();
   return useCallback(
     ({ mapId, show, tool }: Visit = {}) => {
       const { mapId: openId, viewport } = mapView.getState();
@@ -23,9 +23,10 @@ export function useGoToMap(): (visit?: Visit) => void {
 
       function fittingMap(): string | null {
         const open = openId === null ? undefined : maps[openId];
-        if (!show || open?.source === 'online') return openId;
-        const point = show.length === 2 ? show : bboxCentre(show);
-        if (open && frameAt(open, point) !== undefined) return openId;
+        if ((viewport && !show) || open?.source === 'online') return openId;
+        const last = open ?? maps[geofences.getState().lastMapId ?? ''];
+        const point = show?.length === 4 ? bboxCentre(show) : (show ?? position.getState().fix?.at);
+        if (!point || (last && frameAt(last, point) !== undefined)) return last?.id ?? null;
         return bestMapAt(Object.values(maps), point)?.id ?? (viewport ? openId : null);
       }
 
@@ -35,6 +36,6 @@ export function useGoToMap(): (visit?: Visit) => void {
       if (viewport) router.dismissTo('/map');
       else router.navigate('/map');
     },
-    [mapView, library],
+    [mapView, library, position, geofences],
   );
 }

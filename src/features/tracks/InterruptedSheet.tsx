@@ -12,7 +12,7 @@ import { TrackFigures } from './TrackFigures';
 import { useFinishRecording } from './useFinishRecording';
 
 export function InterruptedSheet() {
-  const { recorder, geofences, notices } = useApp();
+  const { recorder, notices } = useApp();
   const track = useStore(recorder, (state) => (state.interrupted ? state.track : null));
   const finish = useFinishRecording();
   const goToMap = useGoToMap();
@@ -20,7 +20,7 @@ export function InterruptedSheet() {
 
   async function resume(): Promise<void> {
     await recorder.resume();
-    goToMap({ mapId: geofences.getState().lastMapId, tool: 'record' });
+    goToMap({ tool: 'record' });
   }
 
   return (

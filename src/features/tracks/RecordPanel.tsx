@@ -16,6 +16,7 @@ import { space } from '@ui/tokens';
 import { HoldToStop } from './HoldToStop';
 import { TrackFigures } from './TrackFigures';
 import { useFinishRecording } from './useFinishRecording';
+import { useFollowLine } from './useFollowLine';
 
 function Trouble() {
   const { position, recorder } = useApp();
@@ -40,8 +41,16 @@ function Recording({ track, onHide }: { track: Track; onHide: () => void }) {
   const { recorder, notices } = useApp();
   const startPlacemark = useStartPlacemark();
   const finish = useFinishRecording();
+  const followLine = useFollowLine();
   const running = track.state === 'recording';
   const tone = running ? 'danger' : 'muted';
+
+  function retrace(): void {
+    const { settled = [], recent = [], fresh = [] } = recorder.getState().trail ?? {};
+    const coordinates = [...settled.flat(), ...recent, fresh].flat().reverse();
+    followLine({ name: 'Way back', geometry: { type: 'LineString', coordinates } });
+  }
+
   return (
     <>
       <Row gap="xs" style={{ marginRight: -space.md }}>
@@ -49,6 +58,7 @@ function Recording({ track, onHide }: { track: Track; onHide: () => void }) {
         <Text role="heading" kind="strong" tone={tone} style={{ flex: 1 }}>
           {running ? 'Recording' : 'Paused'}
         </Text>
+        {track.distanceM > 0 && <Button kind="text" label="Way back" onPress={retrace} />}
         <IconButton icon="chevron-down" label="Hide" onPress={onHide} />
       </Row>
       <TrackFigures track={track} />

@@ -12,6 +12,7 @@ import { formatDuration } from '@core/units/duration';
 import { useGoToMap } from '@features/map/useGoToMap';
 import { useUnits } from '@features/settings/useUnits';
 import { useApp } from '@features/shell/appContext';
+import { ActionRow } from '@ui/ActionRow';
 import { Button } from '@ui/Button';
 import { EmptyState } from '@ui/EmptyState';
 import { Icon } from '@ui/Icon';
@@ -35,27 +36,8 @@ const summaryOf = ({ distanceM, durationS, startedAt, visible }: Track, units: U
 
 export const useTrackCount = (): number => Object.keys(useTracks().byId).length;
 
-function RecordingRow({ onPress }: { onPress: () => void }) {
-  const track = useStore(useApp().recorder, (state) => state.track);
-  const units = useUnits();
-  if (!track) return null;
-  const running = track.state === 'recording';
-  return (
-    <ListRow
-      title={running ? 'Recording now' : 'Recording paused'}
-      detail={summaryOf(track, units)}
-      leading={
-        <Thumb>
-          <Icon name={running ? 'record-circle' : 'pause-circle'} tone="danger" />
-        </Thumb>
-      }
-      onPress={onPress}
-    />
-  );
-}
-
 export function TrackList() {
-  const { recorder, geofences } = useApp();
+  const { recorder } = useApp();
   const { loaded, byId } = useTracks();
   const recording = useStore(recorder, ({ track }) => track !== null);
   const units = useUnits();
@@ -65,7 +47,7 @@ export function TrackList() {
     () => sortBy(Object.values(byId), ({ createdAt }) => -createdAt),
     [byId],
   );
-  const record = () => goToMap({ mapId: geofences.getState().lastMapId, tool: 'record' });
+  const record = () => goToMap({ tool: 'record' });
 
   if (!loaded) return <EmptyState icon="busy" text="Reading your tracks…" />;
   if (!newestFirst.length && !recording) {
@@ -85,7 +67,13 @@ export function TrackList() {
         data={newestFirst}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={<RecordingRow onPress={record} />}
+        ListHeaderComponent={
+          <ActionRow
+            icon="record-circle-outline"
+            title={recording ? 'Back to the recording' : 'Record a track'}
+            onPress={record}
+          />
+        }
         renderItem={({ item }) => (
           <ListRow
             title={item.name}
