@@ -1,8 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomBar } from './bottomBars';
 import { goBack } from './goBack';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -36,6 +38,7 @@ export function Screen({
   const { ground, surface } = useColours();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const keepClear = useBottomBar(useIsFocused() && Boolean(footer));
   const tab = kind === 'tab';
   const bottom = tab || footer ? 0 : insets.bottom;
   const edges = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
@@ -45,7 +48,7 @@ export function Screen({
       <Row gap="xs" style={[styles.header, tab && styles.tabHeader]}>
         {kind === 'page' && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
         {kind === 'form' && <IconButton icon="close" label="Close" onPress={onBack} />}
-        <Text role="heading" kind={tab ? 'title' : 'heading'} numberOfLines={1} style={styles.fill}>
+        <Text role="heading" kind={tab ? 'title' : 'heading'} numberOfLines={2} style={styles.fill}>
           {title}
         </Text>
         {actions}
@@ -66,7 +69,10 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          onLayout={(event) => {
+            keepClear(event);
+            setFooterHeight(event.nativeEvent.layout.height);
+          }}
           style={[
             styles.footer,
             { backgroundColor: surface, paddingBottom: insets.bottom + space.lg },

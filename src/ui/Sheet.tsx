@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomBar } from './bottomBars';
+import { OverScreen } from './OverScreen';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useColours } from './theme';
 import { column, radius, space } from './tokens';
@@ -25,9 +26,10 @@ interface Props extends SheetHeaderProps {
 export function Sheet({ footer, scroll = true, sticky, children, ...header }: Props) {
   const { scrim, surface } = useColours();
   const insets = useSafeAreaInsets();
+  const onLayout = useBottomBar();
   useHardwareBack(header.onClose);
   return (
-    <Portal>
+    <OverScreen>
       <KeyboardAvoidingView
         accessibilityViewIsModal
         behavior="padding"
@@ -43,6 +45,7 @@ export function Sheet({ footer, scroll = true, sticky, children, ...header }: Pr
           role="dialog"
           aria-modal
           aria-label={header.title}
+          onLayout={onLayout}
           style={[
             styles.sheet,
             !scroll && styles.stage,
@@ -64,7 +67,7 @@ export function Sheet({ footer, scroll = true, sticky, children, ...header }: Pr
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
-    </Portal>
+    </OverScreen>
   );
 }
 

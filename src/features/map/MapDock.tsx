@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useApp } from '@features/shell/appContext';
+import { useBottomBar } from '@ui/bottomBars';
 import { useColours } from '@ui/theme';
 import { column, radius, space } from '@ui/tokens';
 import { useHardwareBack } from '@ui/useHardwareBack';
@@ -19,10 +20,11 @@ export function MapDock() {
   const { mapView } = useApp();
   const tool = useStore(mapView, (state) => state.tool);
   const focused = useIsFocused();
+  const onLayout = useBottomBar(focused);
   useHardwareBack(() => mapView.setTool(null), focused && tool !== null);
   const Panel = MAP_TOOLS.find(({ id }) => id === tool)?.Panel;
   return (
-    <View style={styles.dock}>
+    <View style={styles.dock} onLayout={onLayout}>
       <PositionBar />
       <View style={{ flexShrink: 1, backgroundColor: surface, paddingBottom: bottom }}>
         {Panel ? (

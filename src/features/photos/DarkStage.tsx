@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomBar } from '@ui/bottomBars';
 import { IconButton } from '@ui/IconButton';
 import { Row } from '@ui/Row';
 import { Text } from '@ui/Text';
@@ -19,13 +20,9 @@ interface Props {
 /** The frame of the camera and the photo viewer, dark in either theme. */
 export function DarkStage({ title, actions, footer, onClose, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
+  const onLayout = useBottomBar();
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      style={[styles.stage, { paddingTop: top, paddingBottom: bottom }]}
-    >
+    <View role="dialog" aria-modal aria-label={title} style={[styles.stage, { paddingTop: top }]}>
       <StatusBar style="light" />
       <Row gap="xs" style={styles.header}>
         <IconButton tone="onControl" icon="close" label="Close" onPress={onClose} />
@@ -35,7 +32,9 @@ export function DarkStage({ title, actions, footer, onClose, children }: Props) 
         {actions}
       </Row>
       <View style={styles.fill}>{children}</View>
-      <Row style={styles.footer}>{footer}</Row>
+      <Row style={[styles.footer, { paddingBottom: bottom + space.lg }]} onLayout={onLayout}>
+        {footer}
+      </Row>
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import type { Photo } from '@core/model/photo';
@@ -10,6 +9,7 @@ import { formatMoment } from '@features/layers/labels';
 import { useApp } from '@features/shell/appContext';
 import { ConfirmSheet } from '@ui/ConfirmSheet';
 import { IconButton } from '@ui/IconButton';
+import { OverScreen } from '@ui/OverScreen';
 import { Text } from '@ui/Text';
 import { useHardwareBack } from '@ui/useHardwareBack';
 
@@ -83,7 +83,7 @@ export function PhotoViewer({ photos, first, onRemove, onClose }: Props) {
   );
 
   return (
-    <Portal>
+    <OverScreen>
       <DarkStage title={title} actions={actions} footer={footer} onClose={onClose}>
         <View style={{ flex: 1 }} onLayout={(event) => setRoom(event.nativeEvent.layout)}>
           <ResumableZoom
@@ -110,6 +110,6 @@ export function PhotoViewer({ photos, first, onRemove, onClose }: Props) {
           onClose={() => setRemoving(false)}
         />
       )}
-    </Portal>
+    </OverScreen>
   );
 }

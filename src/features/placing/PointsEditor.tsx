@@ -8,6 +8,7 @@ import type { MapDoc } from '@core/model/mapDoc';
 import type { Placement } from '@core/model/placement';
 import { useApp } from '@features/shell/appContext';
 import type { Match } from '@state/maps/placing';
+import { useBottomBar } from '@ui/bottomBars';
 import { Button } from '@ui/Button';
 import { Chips } from '@ui/Chips';
 import { IconButton } from '@ui/IconButton';
@@ -30,6 +31,7 @@ interface Props {
 export function PointsEditor({ map, draft, picture }: Props) {
   const { placing, position, library, notices, platform } = useApp();
   const camera = usePictureCamera();
+  const onLayout = useBottomBar();
   const here = useStore(position, ({ fix, stale }) => (stale ? undefined : fix?.at));
   const progress = useStore(library, (state) => state.progress[map.id]);
   const [selected, setSelected] = useState(-1);
@@ -71,7 +73,7 @@ export function PointsEditor({ map, draft, picture }: Props) {
         camera={camera}
         pins={pins}
       />
-      <View style={{ gap: space.sm, paddingBottom: space.lg }}>
+      <View style={{ gap: space.sm, paddingBottom: space.lg }} onLayout={onLayout}>
         {!progress && <FitStatus draft={draft} outcome={outcome} selected={point} />}
         {!progress && points.length > 0 && (
           <Chips label="Points" options={options} value={selected} onChange={select} />

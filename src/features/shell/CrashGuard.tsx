@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { usePathname } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 
 import { messageOf } from '@core/errors';
 import { Button } from '@ui/Button';
 import { EmptyState } from '@ui/EmptyState';
 import { Screen } from '@ui/Screen';
+
+import { useApp } from './appContext';
 
 function Crashed({ error, resetErrorBoundary }: FallbackProps) {
   return (
@@ -24,3 +27,13 @@ function Crashed({ error, resetErrorBoundary }: FallbackProps) {
 export const guardScreen = ({ children }: { children: ReactElement }) => (
   <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
 );
+
+/** A part that crashes says so and is left out until the next screen. The rest goes on working. */
+export function GuardedPart({ children }: { children: ReactNode }) {
+  const { notices } = useApp();
+  return (
+    <ErrorBoundary fallback={null} resetKeys={[usePathname()]} onError={notices.fail}>
+      {children}
+    </ErrorBoundary>
+  );
+}

@@ -17,8 +17,18 @@ import { themes } from '@ui/theme';
 import { schemes } from '@ui/tokens';
 
 import { useApp } from './appContext';
-import { guardScreen } from './CrashGuard';
+import { GuardedPart, guardScreen } from './CrashGuard';
 import { Toasts } from './Toasts';
+
+/** What may have to be asked on any screen. */
+const PROMPTS = [
+  ImportPrompts,
+  ExchangePrompts,
+  DraftPrompt,
+  PositionPrompts,
+  AccountPrompts,
+  BackupPrompts,
+];
 
 export function RootLayout() {
   const { settings, platform } = useApp();
@@ -39,12 +49,11 @@ export function RootLayout() {
                 screenLayout={guardScreen}
                 screenOptions={{ headerShown: false, contentStyle: ground }}
               />
-              <ImportPrompts />
-              <ExchangePrompts />
-              <DraftPrompt />
-              <PositionPrompts />
-              <AccountPrompts />
-              <BackupPrompts />
+              {PROMPTS.map((Prompts, index) => (
+                <GuardedPart key={index}>
+                  <Prompts />
+                </GuardedPart>
+              ))}
             </Portal.Host>
           </ServerQueries>
           <Toasts />

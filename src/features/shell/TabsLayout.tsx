@@ -1,7 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import { View } from 'react-native';
 
+import { RecordingBar } from '@features/tracks/RecordingBar';
 import { BarButton } from '@ui/BarButton';
+import { useBottomBar } from '@ui/bottomBars';
 import { Row } from '@ui/Row';
 import { useColours } from '@ui/theme';
 import { column, space } from '@ui/tokens';
@@ -17,8 +20,11 @@ const TABS = [
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { surface, hairline } = useColours();
+  const focused = useIsFocused();
+  const onLayout = useBottomBar(focused);
   return (
     <View
+      onLayout={onLayout}
       style={{
         backgroundColor: surface,
         borderTopWidth: 1,
@@ -26,6 +32,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         paddingBottom: insets.bottom,
       }}
     >
+      {focused && <RecordingBar />}
       <Row role="tablist" gap="xs" style={[column, { paddingVertical: space.sm }]}>
         {TABS.map(({ name, ...tab }) => (
           <BarButton

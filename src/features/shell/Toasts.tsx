@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import type { Notice } from '@state/notices';
 import { Banner } from '@ui/Banner';
-import { column, space, touch } from '@ui/tokens';
+import { useBottomBarHeight } from '@ui/bottomBars';
+import { column, space } from '@ui/tokens';
 
 import { useApp } from './appContext';
 
@@ -42,10 +44,12 @@ function Toast({
   );
 }
 
-/** Toasts sit under the title, because the bottom of every screen holds its main actions. */
+/** Toasts sit just above the keyboard and the bar, panel or sheet that holds the main actions. */
 export function Toasts() {
   const shown = useStore(useApp().notices, (state) => state.shown);
-  const top = useSafeAreaInsets().top + touch.walking + space.sm;
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const taken = keyboard + Math.max(bottom, useBottomBarHeight());
   return (
     <View style={[styles.stage, { top }]}>
       <View style={styles.stack}>
@@ -53,11 +57,20 @@ export function Toasts() {
           <Toast key={notice.id} {...notice} />
         ))}
       </View>
+      <View style={[styles.floor, { height: taken + space.sm }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { position: 'absolute', left: space.md, right: space.md, pointerEvents: 'box-none' },
+  stage: {
+    position: 'absolute',
+    bottom: 0,
+    left: space.md,
+    right: space.md,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   stack: { ...column, gap: space.sm, pointerEvents: 'box-none' },
+  floor: { flexShrink: 1, pointerEvents: 'none' },
 });
