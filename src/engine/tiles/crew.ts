@@ -7,13 +7,8 @@ import type { Work } from './worker';
 
 export type Hand = Remote<Work>;
 
-/** Each worker holds its own rows, so a phone that is short of memory gets fewer. */
-function defaultSize(): number {
-  const { hardwareConcurrency, deviceMemory = Infinity } = navigator as Navigator & {
-    deviceMemory?: number;
-  };
-  return Math.min(hardwareConcurrency, deviceMemory <= 4 ? 2 : 4);
-}
+/** Each worker holds its own rows, and a phone ends a page that grows large, so there it has two. */
+const defaultSize = () => Math.min(navigator.hardwareConcurrency, navigator.maxTouchPoints ? 2 : 4);
 
 /** Runs `task` with workers that can read `file`. Ending them gives all their memory back. */
 export async function withCrew<Result>(
