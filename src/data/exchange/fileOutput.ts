@@ -5,8 +5,9 @@ import type { FileStore } from '@platform/files';
 
 import { type Push, zipWriter } from './zipWriter';
 
+const FLUSH_SIZE = 128_000;
 /** Deflating more at once would hold up the screen. */
-const FLUSH_SIZE = 32_000;
+const PACK_BYTES = 32_768;
 const ITEMS_BETWEEN_PAUSES = 100;
 
 interface Options {
@@ -46,9 +47,16 @@ export function fileOutput(files: FileStore, path: string, options: Options) {
     await pause();
   }
 
+  async function pack(bytes: Uint8Array, endsFile: boolean): Promise<void> {
+    for (let at = 0; at === 0 || at < bytes.length; at += PACK_BYTES) {
+      entry?.(bytes.subarray(at, at + PACK_BYTES), endsFile && at + PACK_BYTES >= bytes.length);
+      await pause();
+    }
+  }
+
   async function flush(endsFile: boolean): Promise<void> {
     encodeText();
-    if (zipped) entry?.(joinBytes(raw), endsFile);
+    if (zipped) await pack(joinBytes(raw), endsFile);
     else ready.push(...raw);
     if (endsFile) entry = undefined;
     [raw, waiting] = [[], 0];
@@ -86,8 +94,9 @@ export function fileOutput(files: FileStore, path: string, options: Options) {
       const size = await files.size(from);
       if (size === null) return false;
       await flush(true);
-      zip.add(name, false)(await files.read(from, 0, size), true);
-      await store();
+      entry = zip.add(name, false);
+      raw.push(await files.read(from, 0, size));
+      await flush(true);
       return true;
     },
     async close(): Promise<void> {

@@ -44,6 +44,8 @@ test.each([
   ['no header', 'A,-36.25,-112.5'],
   ['swapped headers', 'lat,lon\n-112.5,-36.25'],
   ['two pairs', 'start lat,start lon,end lat,end lon\n-36.25,-112.5,1,2'],
+
+  ['D, M and S columns', 'Lat_D,Lat_M,Lat_S,Lon_D,Lon_M,Lon_S\n-36,15,0,-112,30,0'],
   ['a pair in no stated order', 'name,location\nA,"-36.25, -112.5"'],
 ])('degrees under %s are proposed, not assumed', async (_, file) => {
   const { features, asked } = await bring(file);
@@ -75,6 +77,13 @@ describe('a surveyor’s file in State Plane feet', () => {
     ]);
   });
 });
+
+test.each(['S_Lat,S_Lon\n61.5,15.5', 'Lat_S,Lon_S\n61.5,15.5', '61.5,15.5,W'])(
+  'a letter that is no hemisphere turns nothing in %j',
+  async (file) => {
+    expect((await bring(file)).features[0].geometry.coordinates).toEqual([15.5, 61.5]);
+  },
+);
 
 test('a bare list of WKT keeps its commas', async () => {
   const { features } = await bring(

@@ -7,6 +7,7 @@ import { type Parts, pointParts } from '@core/exchange/parts';
 import { partsOfJson } from '../geoJson';
 import { readWkb } from '../wkb';
 import { isWkt, readWkt, sridOfWkt } from '../wkt';
+import { wordsOf } from './headers';
 
 const HEX_WKB = /^(\\x)?(01[\da-f]{4}00|00[\da-f]000)[\da-f]{34,}$/i;
 const JSON_GEOMETRY = /^\{[^]{0,200}"coordinates"/;
@@ -49,9 +50,10 @@ export function readPlace(cell: string, xFirst: boolean): { parts: Parts | null;
   return { parts: point.some(Number.isNaN) ? null : pointParts(point) };
 }
 
+/** "Lat_S" may be the start of a line, so a bare letter counts only as in "Lat (S)" or "Lat °S". */
 const SIDES = {
-  lat: { letter: /^(n|s|north|south)$/i, negative: /(?<!\bn|north) (s|south)$/ },
-  lon: { letter: /^(e|w|east|west)$/i, negative: /(?<!\be|east) (w|west)$/ },
+  lat: { letter: /^(n|s|north|south)$/i, negative: /^(?!.*north).*south|[°( ]S\)?$/i },
+  lon: { letter: /^(e|w|east|west)$/i, negative: /^(?!.*east).*west|[°( _]W\)?$/i },
 };
 const SIDE_HEADER = /^(n ?s|e ?w|w ?e|)$|\b(lat|lon|hem|ref)/;
 
@@ -59,15 +61,16 @@ const SIDE_HEADER = /^(n ?s|e ?w|w ?e|)$|\b(lat|lon|hem|ref)/;
  * Reads one axis of a row. Loggers and field sheets put the minutes, the seconds and the
  * hemisphere in the columns that follow, or the hemisphere in the header.
  */
-export function axisReader(words: string[], column: number, axis: Axis) {
+export function axisReader(header: string[], { x, y }: { x: number; y: number }, axis: Axis) {
   const { letter, negative } = SIDES[axis];
-  const header = words[column] ?? '';
+  const column = axis === 'lon' ? x : y;
+  const named = (at: number, pattern: RegExp) => pattern.test(wordsOf(header[at] ?? ''));
   let end = column + 1;
-  if (/\b(min|minutes?)\b/.test(words[end] ?? '') && /\bdeg/.test(header)) end++;
-  if (end > column + 1 && /\bsec/.test(words[end] ?? '')) end++;
-  const mayHaveSide = SIDE_HEADER.test(words[end] ?? '');
-  const negativeHeader =
-    negative.test(header) || negative.test(header.split(' ').reverse().join(' '));
+  if (named(column, /\b(deg|d$)/) && named(end, /\b(min|minutes?|m)$/)) end++;
+  if (end > column + 1 && named(end, /\b(sec|s$)/)) end++;
+  const mayHaveSide = Math.abs(x - y) > end - column && named(end, SIDE_HEADER);
+  const title = header[column] ?? '';
+  const negativeHeader = negative.test(title) && !/neg|minus|-/i.test(title);
 
   return (row: string[]): number => {
     const cell = end > column + 1 ? row.slice(column, end).join(' ').trim() : (row[column] ?? '');

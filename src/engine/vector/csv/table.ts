@@ -6,7 +6,6 @@ import { readNumber } from '@core/units/number';
 import { BAD_POSITION, NO_POSITION, type Reading, type Row } from '../harvest';
 
 import { axisReader, isCoordinate, readPlace } from './cells';
-import { wordsOf } from './headers';
 
 const SHIFTED = 'More cells than the header, so the coordinates may have moved along';
 
@@ -27,7 +26,7 @@ export function toTable(
 ) {
   const { harvest } = reading;
   const table = harvest.addTable(reading.name, 'Row');
-  const words = (header ?? []).map(wordsOf);
+
   const used = columns.kind === 'one' ? [columns.column] : [columns.y, columns.x];
   // The app's own export repeats a point's WKT in columns for spreadsheets.
   const repeated =
@@ -49,7 +48,10 @@ export function toTable(
         return parts;
       };
     }
-    const [xOf, yOf] = [axisReader(words, columns.x, 'lon'), axisReader(words, columns.y, 'lat')];
+    const [xOf, yOf] = [
+      axisReader(header ?? [], columns, 'lon'),
+      axisReader(header ?? [], columns, 'lat'),
+    ];
     return (row) => {
       const [x, y] = [xOf(row), yOf(row)];
       if (Number.isNaN(x + y)) return null;
