@@ -9,7 +9,6 @@ import type { Stop } from './listen';
 import { startMapServers } from './mapServers';
 import { FUNCTIONS_URL } from './project';
 import { seedAccounts } from './seeds/accounts';
-import { seedCloud } from './seeds/cloud';
 import { seedMaps } from './seeds/maps';
 import { devServer } from './server';
 import { startStores } from './stores/start';
@@ -32,7 +31,7 @@ async function startAll(...steps: (() => Promise<Stop | void>)[]): Promise<() =>
 async function seed(): Promise<void> {
   // The emulator loads a function at its first request.
   const warm = Promise.all(Object.keys(functions).map((name) => fetch(`${FUNCTIONS_URL}/${name}`)));
-  for (const seedArea of [seedAccounts, seedMaps, seedCloud]) await seedArea(devServer());
+  for (const seedArea of [seedAccounts, seedMaps]) await seedArea(devServer());
   await warm;
 }
 

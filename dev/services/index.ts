@@ -19,5 +19,6 @@ export function browserServices(): Services {
     backEnd,
     billing: fakeBilling({ store: 'google', shopper, decide: showStoreSheet }),
     planSource: planFromKnob(account),
+    restartApp: () => new Promise(() => location.replace('/')),
   };
 }

@@ -33,6 +33,7 @@ test('it loads with no settings, as 2nd-gen functions that declare their secrets
     account: withSecrets,
     maps: plain,
     backup: plain,
+    deletionSweep: plain,
     playNotifications: withSecrets,
     purchaseSweep: { ...withSecrets, scheduleTrigger: { schedule: 'every 30 minutes' } },
   });

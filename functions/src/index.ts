@@ -1,7 +1,5 @@
 import { createFunctions } from './functions';
 import { productionServer, SECRETS } from './production';
 
-export const { account, maps, backup, playNotifications, purchaseSweep } = createFunctions(
-  productionServer,
-  SECRETS,
-);
+export const { account, maps, backup, playNotifications, purchaseSweep, deletionSweep } =
+  createFunctions(productionServer, SECRETS);

@@ -16,4 +16,6 @@ export interface Services {
   billing: Billing;
   /** Where the app takes the plan from, given the plan of the signed-in account. */
   planSource(accountPlan: Watch<Plan>): Watch<Plan>;
+  /** Drops all that the app holds in memory, and launches it again. */
+  restartApp(): Promise<void>;
 }

@@ -1,16 +1,17 @@
 import type { Platform } from '@platform/platform';
 
 import { openAccount } from './account';
+import { createAccountDeletion } from './accountDeletion';
 import { createAttributeTools } from './attributes';
 import { openBackup } from './backup';
 import { openBase } from './base';
-import { openCloud } from './cloud';
 import { openExchange } from './exchange';
 import { openFieldData } from './fieldData';
 import { openMaps } from './maps';
 import { createImports } from './maps/imports';
 import { openNavigation } from './navigation';
 import { openOnline } from './online';
+import { openOrganisation } from './organisation';
 import { openPosition } from './position';
 import { openTracking } from './tracking';
 
@@ -32,7 +33,8 @@ export const openApp = (platform: Platform) =>
     .then(adding(createImports))
     .then(adding(openBackup))
     .then(adding(openOnline))
-    .then(adding(openCloud));
+    .then(adding(openOrganisation))
+    .then(adding(createAccountDeletion));
 
 export type App = Awaited<ReturnType<typeof openApp>>;
 

@@ -1,21 +1,7 @@
-import { Command } from 'commander';
-
 import { syncProfile } from '@core/api/account';
 
-import { addAccountCommands } from '../../scripts/admin/accounts';
 import { newUser, server } from './support';
-
-async function admin(line: string) {
-  const log = jest.spyOn(console, 'log').mockImplementation();
-  const program = new Command().exitOverride().configureOutput({ writeErr() {} });
-  addAccountCommands(program, () => server);
-  try {
-    await program.parseAsync(line.split(' '), { from: 'user' });
-    return log.mock.calls.join('\n');
-  } finally {
-    log.mockRestore();
-  }
-}
+import { admin } from './support/admin';
 
 test('plans are granted until a day, and revoked one at a time', async () => {
   const { email, call } = await newUser();

@@ -1,26 +1,16 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 
 import { portOf } from '../../dev/ports';
+import { COLLECTION_NAMES } from './support/collections';
 
 const ROOT = path.join(__dirname, '../..');
-const FUNCTIONS = path.join(ROOT, 'functions/src');
-
-/** Every collection that the functions name, so that a new one is tested unasked. */
-const named = readdirSync(FUNCTIONS, { recursive: true, encoding: 'utf8' })
-  .filter((file) => file.endsWith('.ts'))
-  .flatMap((file) => [
-    ...readFileSync(path.join(FUNCTIONS, file), 'utf8').matchAll(
-      /(?:\.collection|db\.doc)\('(\w+)/g,
-    ),
-  ])
-  .map(([, name]) => name);
 const OWNER_READS = ['users', 'purchases', 'tickets'];
 const COLLECTIONS = [
-  ...new Set([...OWNER_READS, ...named, 'organisations/firm/members', 'users/owner/anything']),
+  ...new Set([...OWNER_READS, ...COLLECTION_NAMES, 'organisations/firm/members', 'organisations/firm/shared', 'users/owner/anything']),
 ];
 
 let environment, clients;
@@ -54,7 +44,7 @@ const allowed = (attempt) =>
   );
 
 test('the search for collections finds the private ones', () => {
-  expect(named).toEqual(expect.arrayContaining(['codes', 'counters', 'catalogue']));
+  expect(COLLECTION_NAMES).toEqual(expect.arrayContaining(['codes', 'counters', 'catalogue']));
 });
 
 test.each(COLLECTIONS)('%s: as its owner, a stranger and signed out', async (name) => {
@@ -93,6 +83,7 @@ test('a user may change their declared use, and no plan, grant or role', async (
   for (const extra of [
     { plan: 'pro' },
     { role: 'admin' },
+    { organisationId: 'firm' },
     { buyerId: 'another' },
     { grants: { mine: { plan: 'pro', expiresAt: null } } },
   ]) {

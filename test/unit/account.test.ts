@@ -1,8 +1,7 @@
 import { OFFLINE_GRACE_MS } from '@core/account/entitlement';
 import { PLAN_PRODUCTS } from '@core/account/products';
 import { PlanError } from '@core/plans';
-import { openAccount } from '@state/account';
-import { openBase } from '@state/base';
+import { openApp } from '@state/app';
 
 import sample from '../fixtures/stored/v1/account.json';
 import { testPlatform } from '../support/platform';
@@ -18,18 +17,19 @@ async function launch(now: number, stored: object = sample, backEnd: any = null)
   for (const [key, record] of Object.entries(stored)) {
     await platform.keyValue.set(key, JSON.stringify(record));
   }
-  const base = await openBase(platform);
-  const account = await openAccount(base);
+  const app = await openApp(platform);
   return {
-    ...account,
-    plan: () => account.entitlement.getState().plan,
-    toasts: () => base.notices.getState().shown.map(({ text }) => text),
+    ...app,
+    plan: () => app.entitlement.getState().plan,
+    toasts: () => app.notices.getState().shown.map(({ text }) => text),
   };
 }
 
 test('the version 1 sample opens whole', async () => {
   const app = await launch(PRO_ENDS - HOUR_MS);
   expect(app.session.getState()).toEqual(sample.session.data);
+  expect(app.support.getState()).toEqual(sample.supportDraft.data);
+  expect(app.membership.getState()).toEqual(sample.organisation.data);
   expect(app.purchases.getState()).toEqual({
     owned: ['plan.pro.yearly', 'harbour.chart'],
     pending: ['ridge.trails'],

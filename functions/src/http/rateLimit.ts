@@ -2,6 +2,8 @@ import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import { hashOf } from '../hash';
 
+export const DAY_MS = 86_400_000;
+
 /**
  * Counts one use of `key` and says which it was, from 1. A transaction would make concurrent
  * callers abort each other; a blind increment, read back at its own commit time, is as exact.

@@ -29,8 +29,8 @@ export const claimOn = (db: Firestore, store: Receipt['store'], providerRef: str
   purchasesIn(db).doc(hashOf(store, providerRef));
 
 function grantFor({ status, replaced, itemId, expiresAt }: PurchaseDocument): Grant | null {
-  const plan = subscriptionOf(itemId)?.plan ?? null;
-  const grant: Grant = { source: 'store', plan, itemId, expiresAt };
+  const { plan = null, seats = 0 } = subscriptionOf(itemId) ?? {};
+  const grant: Grant = { source: 'store', plan, seats, itemId, expiresAt };
   return status === 'paid' && !replaced && !hasLapsed(grant) ? grant : null;
 }
 

@@ -6,7 +6,7 @@ import type { Receipt } from '@core/api/purchases';
 
 import type { Server } from '../server';
 import { hasLapsed } from '../users/grants';
-import type { UserDocument } from '../users/users';
+import { type UserDocument, usersIn } from '../users/users';
 import type { Refund } from './playStore';
 import { amendPurchase, claimOn, type PurchaseDocument, purchasesIn } from './records';
 import { settle } from './settle';
@@ -27,13 +27,13 @@ async function recheck(server: Server, read: DocumentSnapshot<PurchaseDocument>)
 export const recheckReceipt = async (server: Server, store: Receipt['store'], ref: string) =>
   recheck(server, await claimOn(server.db, store, ref).get());
 
-/** Asks after a user's subscriptions that look expired, in case a renewal went unreported. */
-export async function recheckLapsed(server: Server, { grants }: UserDocument): Promise<boolean> {
-  const lapsed = Object.entries(grants).filter(
+/** A user's document, after asking about subscriptions that look expired but may have renewed. */
+export async function withRenewals(server: Server, userId: string, user: UserDocument) {
+  const lapsed = Object.entries(user.grants).filter(
     ([, grant]) => grant.source === 'store' && hasLapsed(grant),
   );
   for (const [id] of lapsed) await recheck(server, await purchasesIn(server.db).doc(id).get());
-  return lapsed.length > 0;
+  return lapsed.length ? ((await usersIn(server.db).doc(userId).get()).data() ?? user) : user;
 }
 
 /** Refunding an earlier year of a subscription leaves the present one standing. */

@@ -7,14 +7,14 @@ import { CODE_DIGITS, CODE_MINUTES } from '@core/api/account';
 import { ApiError } from '@core/api/errors';
 
 import { hashOf } from '../hash';
-import { countUse, withinRate } from '../http/rateLimit';
+import { countUse, DAY_MS, withinRate } from '../http/rateLimit';
 import { wonRace } from '../race';
 
 const MOST_TRIES = 5;
 const HOUR_MS = 3_600_000;
 const SEND_RATES = [
   { most: 5, windowMs: HOUR_MS, wait: 'in an hour' },
-  { most: 10, windowMs: 24 * HOUR_MS, wait: 'tomorrow' },
+  { most: 10, windowMs: DAY_MS, wait: 'tomorrow' },
 ];
 
 interface CodeDocument {
@@ -23,7 +23,7 @@ interface CodeDocument {
   deleteAt: Timestamp;
 }
 
-const documentFor = (db: Firestore, email: string) => db.collection('codes').doc(hashOf(email));
+export const codeOf = (db: Firestore, email: string) => db.collection('codes').doc(hashOf(email));
 
 // A fast hash of six digits is undone at once.
 const digestOf = (code: string, salt: string) =>
@@ -37,7 +37,7 @@ export async function issueCode(db: Firestore, email: string): Promise<string> {
   }
   const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
   const salt = randomUUID();
-  await documentFor(db, email).set({
+  await codeOf(db, email).set({
     salt,
     digest: await digestOf(code, salt),
     deleteAt: new Date(Date.now() + CODE_MINUTES * 60_000),
@@ -51,7 +51,7 @@ export async function redeemCode(db: Firestore, email: string, code: string): Pr
     'invalid',
     'That code is wrong or has expired. Check it, or ask for a new one.',
   );
-  const snapshot = await (documentFor(db, email) as DocumentReference<CodeDocument>).get();
+  const snapshot = await (codeOf(db, email) as DocumentReference<CodeDocument>).get();
   const issued = snapshot.data();
   const expiresAt = issued?.deleteAt.toMillis() ?? 0;
   if (!issued || expiresAt <= Date.now()) throw wrong;

@@ -2,15 +2,13 @@ import type { Plan } from '@core/plans';
 
 import type { Server } from '../server';
 import { writeGrant } from './grants';
-import { ensureUser, type Grant } from './users';
+import { ensureUser, type Grant, type Person } from './users';
 
 // What the back office gives to customers who pay by invoice.
 
-type Customer = Parameters<typeof ensureUser>[1];
-
 async function setInvoiced(
   { db }: Server,
-  customer: Customer,
+  customer: Person,
   name: string,
   grant: Omit<Grant, 'source'> | null,
 ): Promise<boolean> {
@@ -25,16 +23,23 @@ async function setInvoiced(
 /** With no term, takes the plan back. True if the customer had it by invoice before. */
 export const setInvoicedPlan = (
   server: Server,
-  customer: Customer,
+  customer: Person,
   plan: Plan,
   term: { expiresAt: number } | null,
 ) => setInvoiced(server, customer, plan, term && { ...term, plan, itemId: null });
 
 /** True if the customer had the map by invoice before. */
-export const setInvoicedMap = (server: Server, customer: Customer, itemId: string, held: boolean) =>
+export const setInvoicedMap = (server: Server, customer: Person, itemId: string, held: boolean) =>
   setInvoiced(
     server,
     customer,
     `map-${itemId}`,
     held ? { plan: null, itemId, expiresAt: null } : null,
   );
+
+/** With no pack, takes the seats back. True if the customer had seats by invoice before. */
+export const setInvoicedSeats = (
+  server: Server,
+  customer: Person,
+  pack: { seats: number; expiresAt: number } | null,
+) => setInvoiced(server, customer, 'seats', pack && { ...pack, plan: null, itemId: null });

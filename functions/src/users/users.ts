@@ -15,6 +15,13 @@ export interface Grant {
   plan: Plan | null;
   itemId: string | null;
   expiresAt: number | null;
+  /** Pro seats for the organisation whose admin the user is. */
+  seats?: number;
+}
+
+export interface Person {
+  id: string;
+  email: string;
 }
 
 /** `users/{uid}`. The plan is not stored: it follows from the grants and the time. */
@@ -24,16 +31,15 @@ export interface UserDocument {
   buyerId: string;
   createdAt: number;
   grants: Record<string, Grant>;
+  /** The organisation that they last joined. */
+  organisationId?: string;
 }
 
 export const usersIn = (db: Firestore) =>
   db.collection('users') as CollectionReference<UserDocument>;
 
 /** Reads a user's document, which is made the first time. */
-export async function ensureUser(
-  db: Firestore,
-  { id, email }: { id: string; email: string },
-): Promise<UserDocument> {
+export async function ensureUser(db: Firestore, { id, email }: Person): Promise<UserDocument> {
   const document = usersIn(db).doc(id);
   const stored = (await document.get()).data();
   if (stored) return stored;
@@ -41,8 +47,11 @@ export async function ensureUser(
   return (await wonRace(document.create(fresh))) ? fresh : ensureUser(db, { id, email });
 }
 
+/** For the `catch` of a call about an account that may not exist. */
+export function unlessNoAccount(error: unknown): null {
+  if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') return null;
+  throw error;
+}
+
 export const findAccount = (auth: Auth, email: string): Promise<UserRecord | null> =>
-  auth.getUserByEmail(email).catch((error: unknown) => {
-    if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') return null;
-    throw error;
-  });
+  auth.getUserByEmail(email).catch(unlessNoAccount);

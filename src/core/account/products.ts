@@ -25,6 +25,8 @@ export interface Product {
   currency: string;
   /** The plan that the buyer gets. */
   plan?: Plan;
+  /** The Pro seats that the buyer's organisation gets. */
+  seats?: number;
 }
 
 const yearOf = (plan: Plan, priceCents: number): Product => ({
@@ -37,8 +39,18 @@ const yearOf = (plan: Plan, priceCents: number): Product => ({
 
 export const PLAN_PRODUCTS = { plus: yearOf('plus', 2999), pro: yearOf('pro', 12999) };
 
+const packOf = (seats: number, priceCents: number): Product => ({
+  id: `plan.seats${seats}.yearly`,
+  title: `${seats} Pro seats`,
+  priceCents,
+  currency: 'USD',
+  seats,
+});
+
+export const SEAT_PACKS = [packOf(3, 34999), packOf(5, 54999), packOf(10, 99999)];
+
 /** Each renews yearly. Any other product is a catalogue map, bought once. */
-const SUBSCRIPTIONS: Product[] = Object.values(PLAN_PRODUCTS);
+const SUBSCRIPTIONS: Product[] = [...Object.values(PLAN_PRODUCTS), ...SEAT_PACKS];
 
 export const subscriptionOf = (itemId: string): Product | undefined =>
   SUBSCRIPTIONS.find(({ id }) => id === itemId);

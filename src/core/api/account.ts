@@ -76,3 +76,12 @@ export const syncProfile = endpoint({
   request: z.object({ useType: useTypeSchema.optional() }),
   response: profileSchema,
 });
+
+/** Refused as `staleSignIn` unless the caller signed in moments ago. */
+export const deleteAccount = endpoint({
+  path: 'account/delete',
+  access: 'signedIn',
+  perMinute: 10,
+  request: z.object({}),
+  response: z.object({}),
+});

@@ -8,6 +8,8 @@ const STATUSES = {
   /** The token was revoked, or its account is disabled or gone. */
   sessionEnded: 401,
   forbidden: 403,
+  /** The call needs a sign-in of the last few minutes. */
+  staleSignIn: 403,
   notFound: 404,
   conflict: 409,
   tooLarge: 413,

@@ -52,6 +52,11 @@ export function AccountScreen() {
               router.push({ pathname: '/sign-in', params: { way: 'reset', then: 'back' } })
             }
           />
+          <ListRow
+            title="Delete account"
+            tone="danger"
+            onPress={() => router.push('/delete-account')}
+          />
         </View>
       ) : (
         <SignInFirst text="You are signed out." />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
+import { OrganisationRow } from '@features/organisation/OrganisationRow';
 import { useApp } from '@features/shell/appContext';
 import { ListRow } from '@ui/ListRow';
 import { Section } from '@ui/Section';
@@ -13,10 +14,11 @@ export function AccountSection() {
     <Section title="Account">
       <ListRow
         title={user?.email ?? 'Sign in'}
-        detail={user ? 'Purchases, password and signing out' : 'For purchases, backup and support'}
+        detail={user ? 'Purchases, sign out, delete account' : 'For purchases, backup and support'}
         onPress={() => router.push(user ? '/account' : '/sign-in')}
       />
       <PlanRow />
+      <OrganisationRow />
     </Section>
   );
 }

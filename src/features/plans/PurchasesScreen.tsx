@@ -6,10 +6,9 @@ import { useStore } from 'zustand';
 import { formatPrice } from '@core/account/products';
 import { formatDay } from '@core/account/wording';
 import { listPurchases, type Purchase } from '@core/api/purchases';
-import { messageOf } from '@core/errors';
+import { QueryState } from '@features/account/QueryState';
 import { SignInFirst } from '@features/account/SignInFirst';
 import { useApp } from '@features/shell/appContext';
-import { Button } from '@ui/Button';
 import { EmptyState } from '@ui/EmptyState';
 import { ListRow } from '@ui/ListRow';
 import { Screen } from '@ui/Screen';
@@ -69,13 +68,6 @@ function PurchaseList() {
       />
     );
   }
-  if (error) {
-    return (
-      <EmptyState icon="cloud-off-outline" text={messageOf(error)}>
-        <Button kind="outline" label="Try again" onPress={refetch} />
-      </EmptyState>
-    );
-  }
   return listed ? (
     <EmptyState
       icon="receipt-text-outline"
@@ -83,7 +75,7 @@ function PurchaseList() {
       detail="If you have bought a plan or a map and it is missing, restore it."
     />
   ) : (
-    <EmptyState icon="busy" text="Loading your purchases" />
+    <QueryState loading="Loading your purchases" error={error} onRetry={refetch} />
   );
 }
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import type { SymbolSet } from '@core/model/symbolSet';
 import { formatCount } from '@core/units/number';
@@ -19,13 +20,48 @@ import { useSubmit } from '@ui/useSubmit';
 
 import { SymbolMark } from './SymbolMark';
 
-export function SymbolSetCard({ set: { id, name, symbols } }: { set: SymbolSet }) {
-  const { symbolSets, platform } = useApp();
+function Named({ id, name }: SymbolSet['symbols'][number]) {
+  return (
+    <>
+      <SymbolMark symbol={{ shape: id, color: mapInk.accent }} size={40} />
+      <Text kind="caption" numberOfLines={1}>
+        {name}
+      </Text>
+    </>
+  );
+}
+
+export function SymbolSetCard({ set: { id, ownerId, name, symbols } }: { set: SymbolSet }) {
+  const { symbolSets, membership, platform } = useApp();
+  const publisher = useStore(membership, ({ organisation }) =>
+    organisation?.id === ownerId ? organisation.name : null,
+  );
   const [step, setStep] = useState<'rename' | 'delete' | SymbolSet['symbols'][number] | null>(null);
   const onClose = () => setStep(null);
   const { guard } = useProTool('customSymbols');
   const adding = useSubmit(async () => symbolSets.addImages(id, await platform.device.pickFiles()));
 
+  if (publisher !== null) {
+    return (
+      <Card>
+        <View>
+          <Text role="heading" kind="strong">
+            {name}
+          </Text>
+          <Text kind="small" tone="muted">
+            From {publisher}
+          </Text>
+        </View>
+        <View style={styles.symbols}>
+          {symbols.map((symbol) => (
+            <View key={symbol.id} style={styles.symbol}>
+              <Named {...symbol} />
+            </View>
+          ))}
+        </View>
+      </Card>
+    );
+  }
   return (
     <Card>
       <Row gap="xs">
@@ -58,10 +94,7 @@ export function SymbolSetCard({ set: { id, name, symbols } }: { set: SymbolSet }
             onPress={() => setStep(symbol)}
             style={styles.symbol}
           >
-            <SymbolMark symbol={{ shape: symbol.id, color: mapInk.accent }} size={40} />
-            <Text kind="caption" numberOfLines={1}>
-              {symbol.name}
-            </Text>
+            <Named {...symbol} />
           </Touch>
         ))}
       </View>

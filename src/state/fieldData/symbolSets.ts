@@ -72,6 +72,14 @@ export function createSymbolSets(
       throw new UserError(`${which} not added. ${messageOf(first.error)}`);
     },
 
+    /** Stores the copy of an organisation's set, whose pictures are in place. */
+    keepCopy: (copy: Pick<SymbolSet, 'id' | 'ownerId' | 'name' | 'symbols'>) =>
+      inTurn(() =>
+        shelf.write([
+          touched({ createdAt: Date.now(), updatedAt: 0, ...shelf.find(copy.id), ...copy }),
+        ]),
+      ),
+
     rename: (id: string, name: string) => update(id, () => ({ name: requireName(name) })),
     removeSymbol: (setId: string, symbolId: string) =>
       update(setId, ({ symbols }) => ({ symbols: symbols.filter(({ id }) => id !== symbolId) })),

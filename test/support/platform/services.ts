@@ -12,6 +12,7 @@ export function testServices() {
     backEnd: null as BackEnd | null,
     billing: fakeBilling({ store: 'google', shopper: 'nobody', decide: async () => null }),
     planSource: planFromKnob(knobs),
+    restartApp: async () => {},
     setPlan: (plan: Plan) => knobs.setState({ plan }),
   };
 }

@@ -1,3 +1,5 @@
+import { reloadAppAsync } from 'expo';
+
 import type { Services } from '@platform/services';
 
 import { unavailableBilling } from './billing';
@@ -7,4 +9,5 @@ export const nativeServices = (): Services => ({
   backEnd: connectFirebase(),
   billing: unavailableBilling,
   planSource: (accountPlan) => accountPlan,
+  restartApp: () => reloadAppAsync(),
 });
