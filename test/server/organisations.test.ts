@@ -13,7 +13,12 @@ import { newFirm } from './support/firm';
 
 const plansOf = (...users) =>
   Promise.all(users.map(async (user) => (await user.call(syncProfile, {})).plan));
-const SET = { kind: 'symbolSet', id: 'signs', name: 'Signs', symbols: [{ id: 'stop', name: 'Stop' }] };
+const SET = {
+  kind: 'symbolSet',
+  id: 'signs',
+  name: 'Signs',
+  symbols: [{ id: 'stop', name: 'Stop' }],
+};
 const PICTURE = { setId: 'signs', symbolId: 'stop' };
 
 test('a member is Pro until removed, and keeps their own plan', async () => {
@@ -42,7 +47,10 @@ test('seats add up from packs and invoices, and the last to join lose theirs fir
   const sale = await till.sell({ store: 'apple', itemId: SEAT_PACKS[0].id });
   await boss.call(verifyPurchase, sale);
   const staff = [await hire(), await hire(), await hire()];
-  const { expiresAt } = await till.announce(sale, { renewals: 1, expiresAt: sale.expiresAt! + 1e9 });
+  const { expiresAt } = await till.announce(sale, {
+    renewals: 1,
+    expiresAt: sale.expiresAt! + 1e9,
+  });
   expect(await staff[2].call(syncProfile, {})).toMatchObject({ planExpiresAt: expiresAt });
 
   await admin(`revoke-seats ${boss.email}`);

@@ -10,7 +10,13 @@ import { COLLECTION_NAMES } from './support/collections';
 const ROOT = path.join(__dirname, '../..');
 const OWNER_READS = ['users', 'purchases', 'tickets'];
 const COLLECTIONS = [
-  ...new Set([...OWNER_READS, ...COLLECTION_NAMES, 'organisations/firm/members', 'organisations/firm/shared', 'users/owner/anything']),
+  ...new Set([
+    ...OWNER_READS,
+    ...COLLECTION_NAMES,
+    'organisations/firm/members',
+    'organisations/firm/shared',
+    'users/owner/anything',
+  ]),
 ];
 
 let environment, clients;

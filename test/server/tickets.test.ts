@@ -17,7 +17,9 @@ test('a Pro ticket sorts first, and its answer is mailed and shown only to its s
   expect(queue).not.toContain('\u001b');
 
   await admin(`answer ${late.id}`, 'Pick NAD27.');
-  expect((await readInbox(pro.email))[0].text).toMatch(/Pick NAD27\..*> <b>Datum<\/b> & “shift”\?/s);
+  expect((await readInbox(pro.email))[0].text).toMatch(
+    /Pick NAD27\..*> <b>Datum<\/b> & “shift”\?/s,
+  );
   expect(await pro.call(listTickets, {})).toEqual([
     { ...late, status: 'answered', answer: 'Pick NAD27.' },
   ]);
