@@ -51,7 +51,11 @@ export function memoryFiles() {
       for (const key of doomed) stored.delete(key);
     },
     list: async (folder) => [
-      ...new Set(under(folder).map((key) => key.slice(folder.length + 1).replace(/\/.*/, ''))),
+      ...new Set(
+        (folder ? under(folder) : [...stored.keys()]).map((key) =>
+          key.slice(folder ? folder.length + 1 : 0).replace(/\/.*/, ''),
+        ),
+      ),
     ],
     freeBytes: async () => files.free,
   };

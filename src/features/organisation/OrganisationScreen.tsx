@@ -114,7 +114,8 @@ export function OrganisationScreen() {
           {invitations.map((invitation) => (
             <InvitationCard key={invitation.organisationId} {...invitation} />
           ))}
-          {organisation ? <Overview {...organisation} /> : <NoOrganisation />}
+          {organisation && <Overview {...organisation} />}
+          {!organisation && invitations.length === 0 && <NoOrganisation />}
         </>
       ) : (
         <SignInFirst text="Sign in to join or start an organisation." />
