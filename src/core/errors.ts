@@ -15,3 +15,5 @@ export function messageOf(error: unknown): string {
   if (DISK_FULL_WORDS.test(String(error))) return DISK_FULL;
   return `Something went wrong: ${error instanceof Error ? error.message : String(error)}`;
 }
+
+export const cancelled = () => Object.assign(new Error('Cancelled'), { name: 'AbortError' });

@@ -1,3 +1,5 @@
+import { cancelled } from './errors';
+
 const SLICE_MS = 24;
 
 /**
@@ -11,7 +13,7 @@ export function pacer(signal?: AbortSignal): () => Promise<void> {
       await new Promise((resolve) => setTimeout(resolve, 0));
       since = Date.now();
     }
-    if (signal?.aborted) throw Object.assign(new Error('Cancelled'), { name: 'AbortError' });
+    if (signal?.aborted) throw cancelled();
   };
 }
 

@@ -1,4 +1,5 @@
 import type { EngineJobs, JobName } from '@core/engine/protocol';
+import { cancelled } from '@core/errors';
 import type { Device } from '@platform/device';
 import type { EngineHost } from '@platform/engine';
 import type { FileStore } from '@platform/files';
@@ -37,8 +38,6 @@ interface EngineParts {
 const IDLE_MS = 15_000;
 const STALL_MS = 120_000;
 const TICK_MS = 5_000;
-
-const cancelled = () => Object.assign(new Error('Cancelled'), { name: 'AbortError' });
 
 export function createEngine({ host, files, device }: EngineParts): Engine {
   let session: Session | undefined;

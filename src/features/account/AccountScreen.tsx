@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formatDay } from '@core/account/wording';
+import { formatDay } from '@core/text/dates';
 import { useApp } from '@features/shell/appContext';
 import { Button } from '@ui/Button';
 import { ConfirmSheet } from '@ui/ConfirmSheet';

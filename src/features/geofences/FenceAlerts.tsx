@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { formatClock } from '@core/text/dates';
 import { useApp } from '@features/shell/appContext';
 import { Banner } from '@ui/Banner';
 
@@ -18,7 +18,7 @@ export function FenceBanners() {
         key={fenceId}
         floating
         icon="bell-ring-outline"
-        text={`${title} at ${dayjs(time).format('HH:mm')}`}
+        text={`${title} at ${formatClock(time)}`}
         action={{ label: 'Dismiss', onPress: () => fenceAlerts.dismiss(fenceId) }}
       />
     ));

@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { symbolOf } from '@core/features/symbols';
 import type { Feature } from '@core/model/feature';
 import type { Layer } from '@core/model/layer';
+import { formatMoment } from '@core/text/dates';
 import { formatCount } from '@core/units/number';
 import { useApp } from '@features/shell/appContext';
 import { SymbolMark } from '@features/symbols/SymbolMark';
@@ -11,7 +12,7 @@ import { ListRow } from '@ui/ListRow';
 import { Text } from '@ui/Text';
 import { Thumb } from '@ui/Thumb';
 
-import { featureTitle, formatMoment } from './labels';
+import { featureTitle } from './labels';
 import { useShowFeature } from './useShowFeature';
 
 /** The list lays out every row that it is given, so it is given more only as it is scrolled. */

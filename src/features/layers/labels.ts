@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 import { geometryTypeOf, TYPE_NOUNS } from '@core/features/geometry';
 import type { Tally } from '@core/features/tally';
 import type { Feature } from '@core/model/feature';
@@ -10,8 +8,6 @@ export const capitalised = (word: string): string => word.charAt(0).toUpperCase(
 
 export const featureTitle = ({ name, geometry }: Pick<Feature, 'name' | 'geometry'>): string =>
   name || `Unnamed ${TYPE_NOUNS[geometryTypeOf(geometry)]}`;
-
-export const formatMoment = (time: number): string => dayjs(time).format('D MMM YYYY, HH:mm');
 
 /** "14 points" and, if it has any, "22 photos". */
 export const layerCounts = ({ geometryType }: Layer, tally: Tally | undefined): string[] => [

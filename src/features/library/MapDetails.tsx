@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
 import prettyBytes from 'pretty-bytes';
 import { useStore } from 'zustand';
 
 import type { MapDoc } from '@core/model/mapDoc';
+import { formatDay, formatMoment } from '@core/text/dates';
 import { formatDistance } from '@core/units/distance';
 import { useApp } from '@features/shell/appContext';
 import { Details } from '@ui/Details';
@@ -39,9 +39,9 @@ export function MapDetails({ map, onClose }: { map: MapDoc; onClose: () => void 
           ],
           ['Pages and insets', map.frames.length > 1 ? String(map.frames.length) : null],
           ['Size on this phone', map.localPath && prettyBytes(map.sizeBytes)],
-          ['Added', dayjs(map.addedAt).format('D MMMM YYYY')],
+          ['Added', formatDay(map.addedAt)],
           ['Edition', map.edition?.fileName],
-          ['Edition added', map.edition && dayjs(map.edition.addedAt).format('D MMMM YYYY, HH:mm')],
+          ['Edition added', map.edition && formatMoment(map.edition.addedAt)],
         ]}
       />
     </Sheet>

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formatDay } from '@core/account/wording';
 import { getMembership, type Organisation } from '@core/api/organisations';
 import { messageOf } from '@core/errors';
+import { formatDay } from '@core/text/dates';
 import { ServerProblem } from '@features/account/ServerProblem';
 import { SignInFirst } from '@features/account/SignInFirst';
 import { useApp } from '@features/shell/appContext';

@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import type { Photo } from '@core/model/photo';
+import { formatMoment } from '@core/text/dates';
 import { useFormatCoordinate } from '@features/coordinates/useFormatCoordinate';
-import { formatMoment } from '@features/layers/labels';
 import { useApp } from '@features/shell/appContext';
 import { ConfirmSheet } from '@ui/ConfirmSheet';
 import { IconButton } from '@ui/IconButton';

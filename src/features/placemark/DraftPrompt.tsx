@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { formatMoment } from '@features/layers/labels';
+import { formatMoment } from '@core/text/dates';
 import { useApp } from '@features/shell/appContext';
 import { ConfirmSheet } from '@ui/ConfirmSheet';
 

@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { formatPrice } from '@core/account/products';
-import { formatDay } from '@core/account/wording';
 import { listPurchases, type Purchase } from '@core/api/purchases';
+import { formatDay } from '@core/text/dates';
 import { QueryState } from '@features/account/QueryState';
 import { SignInFirst } from '@features/account/SignInFirst';
 import { useApp } from '@features/shell/appContext';

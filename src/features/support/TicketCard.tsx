@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatDay } from '@core/account/wording';
 import type { Ticket } from '@core/api/support';
+import { formatDay } from '@core/text/dates';
 import { Badge } from '@ui/Badge';
 import { Card } from '@ui/Card';
 import { Row } from '@ui/Row';

@@ -1,8 +1,8 @@
-import dayjs from 'dayjs';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import type { Track } from '@core/model/track';
+import { formatMoment } from '@core/text/dates';
 import { formatHeight } from '@core/units/distance';
 import { formatSpeed } from '@core/units/speed';
 import { ExportSheet } from '@features/exchange/ExportSheet';
@@ -68,7 +68,7 @@ function TrackPage({ track }: { track: Track }) {
           ['Climb', profile && formatHeight(profile.climbM, units)],
           ['Descent', profile && formatHeight(profile.descentM, units)],
           ['Average speed', durationS > 0 ? formatSpeed(distanceM / durationS, units) : null],
-          ['Started', startedAt === null ? null : dayjs(startedAt).format('D MMMM YYYY, HH:mm')],
+          ['Started', startedAt === null ? null : formatMoment(startedAt)],
           ...Object.entries(attributes).map(([key, value]) => [key, String(value)] as const),
         ]}
       />

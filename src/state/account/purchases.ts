@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { type Product, subscriptionOf } from '@core/account/products';
 import { ApiError } from '@core/api/errors';
 import { type Purchase, receiptSchema, verifyPurchase } from '@core/api/purchases';
+import { backoffMs } from '@core/backoff';
 import { UserError } from '@core/errors';
 import type { Api } from '@data/api/client';
 import type { Base } from '@state/base';
@@ -26,7 +27,7 @@ const openSchema = z.object({
 type Open = z.infer<typeof openSchema>;
 type Outcome = Pick<Purchase, 'status' | 'reason'>;
 
-const [FIRST_RETRY_MS, SLOWEST_RETRY_MS] = [3000, 300_000];
+const SLOWEST_RETRY_MS = 300_000;
 const APPROVAL_WAIT_MS = 2 * 86_400_000;
 const PENDING: Outcome = { status: 'pending', reason: null };
 
@@ -89,12 +90,13 @@ export async function openPurchases(base: Base, api: Api, session: Session) {
     }
   }
 
-  function retryAfter(delayMs: number): void {
+  function retryAfter(tries: number): void {
     clearTimeout(timer);
     if (!usersOwn().length) return;
+    const delayMs = tries && backoffMs(tries, SLOWEST_RETRY_MS);
     timer = setTimeout(async () => {
       await inTurn(() => Promise.allSettled(usersOwn().map(resume)));
-      retryAfter(Math.min(delayMs * 1.5 || FIRST_RETRY_MS, SLOWEST_RETRY_MS));
+      retryAfter(tries + 1);
     }, delayMs);
   }
   whenInReach(base, () => retryAfter(0));
@@ -143,7 +145,7 @@ export async function openPurchases(base: Base, api: Api, session: Session) {
 
   return {
     ...store,
-    buy: (product: Product) => inTurn(buy, product).finally(() => retryAfter(FIRST_RETRY_MS)),
+    buy: (product: Product) => inTurn(buy, product).finally(() => retryAfter(1)),
     restore: () => inTurn(restore),
     /** Hears of each purchase made on this phone as it turns paid, however much later. */
     onPaid(listener: (itemId: string) => void) {

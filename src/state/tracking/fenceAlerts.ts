@@ -1,10 +1,10 @@
-import dayjs from 'dayjs';
 import { createStore } from 'zustand/vanilla';
 
 import { checkFence } from '@core/geofences/crossing';
 import type { Geofence } from '@core/model/geofence';
 import type { Fix } from '@core/position/fix';
 import { createJumpGate, errorOf } from '@core/position/jumps';
+import { formatClock } from '@core/text/dates';
 import type { Base } from '@state/base';
 import type { Position } from '@state/position';
 
@@ -60,7 +60,7 @@ export function createFenceAlerts(
   async function raise(alert: FenceAlert): Promise<void> {
     store.setState({ unread: [...without(alert.fenceId), alert] });
     device.buzz();
-    await notifier.notify(alert.title, `Geofence crossed at ${dayjs(alert.time).format('HH:mm')}.`);
+    await notifier.notify(alert.title, `Geofence crossed at ${formatClock(alert.time)}.`);
   }
 
   position.onFixes(async (batch) => {

@@ -1,10 +1,10 @@
-import dayjs from 'dayjs';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { UserError } from '@core/errors';
 import { type Track, trackSchema } from '@core/model/track';
 import type { Fix } from '@core/position/fix';
+import { formatMoment } from '@core/text/dates';
 import { type Advance, createSegmentFilter } from '@core/tracks/segmentFilter';
 import { extendedBy } from '@core/tracks/tally';
 import { EMPTY_TRAIL, extendTrail, type Trail } from '@core/tracks/trail';
@@ -166,7 +166,7 @@ export async function openRecorder(
       inTurn(async () => {
         if (head) return;
         const [id, now] = [device.newId(), Date.now()];
-        const name = `Track ${dayjs(now).format('D MMM YYYY, HH:mm')}`;
+        const name = `Track ${formatMoment(now)}`;
         const times = { startedAt: now, createdAt: now, updatedAt: now };
         const track = trackSchema.parse({
           id,
