@@ -1,5 +1,5 @@
 import { putAway } from '../support/fieldData';
-import { newUser } from './support';
+import { newUser, server } from './support';
 import { launchPhone, phoneOf, remove, setNote, twoPhones } from './support/backupPhone';
 
 async function freshWork(user) {
@@ -69,6 +69,17 @@ test('no feature passes into the layer of another account', async () => {
   const { ownerId, ...archived } = one.layers.get(layerId);
   await one.importData((batch) => batch.addLayer({ ...archived, updatedAt: Date.now() }));
   expect(one.layers.get(layerId).ownerId).toBe(ownerId);
+});
+
+test('the work of an account that was deleted elsewhere goes to a new one with its address', async () => {
+  const { user, other } = await twoPhones(['Culvert'], 1);
+  const { email, password } = user;
+  await server.auth.deleteUser(user.id);
+  await server.auth.createUser({ email, password, emailVerified: true });
+  await other.session.signOut();
+  await other.signIn(user);
+  await other.sync();
+  expect(await freshWork(user)).toEqual(await other.work());
 });
 
 test('a feature whose deletion a kill swallowed does not block a restore once its layer is gone', async () => {

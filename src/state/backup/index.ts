@@ -1,11 +1,13 @@
 import type { ItemName } from '@core/api/backup';
 import { createDeletions } from '@data/backup/deletions';
 import { serverPhotos } from '@data/backup/serverPhotos';
+import type { AuthUser } from '@platform/auth';
 
 import type { Stores } from './link';
+import { adoptOwnerless, disown } from './ownership';
 import { createRunner } from './runner';
 import { openStandings, type Standing, standingOf } from './standings';
-import { adoptOwnerless, unsentOf } from './unsent';
+import { unsentOf } from './unsent';
 
 /** Edits often come in runs. */
 const SETTLE_MS = 3000;
@@ -73,9 +75,16 @@ export async function openBackup(stores: Stores) {
     }
   }
 
+  /** An address has one account at a time, so an earlier one with it was deleted elsewhere. */
+  async function welcome({ id, email }: AuthUser): Promise<void> {
+    await saveStanding(id, { email });
+    for (const [userId, standing] of Object.entries(standings.getState().accounts))
+      if (userId !== id && email && standing.email === email) await disown(stores, userId);
+    await adoptOwnerless(stores, id);
+  }
+
   session.subscribe(({ user }, before) => {
-    if (user && user.id !== before.user?.id)
-      void notices.attempt(() => adoptOwnerless(stores, user.id));
+    if (user && user.id !== before.user?.id) void notices.attempt(() => welcome(user));
   });
   for (const store of [session, connection, standings]) store.subscribe(followConditions);
   stores.fieldSync.onChange(noteChanges);

@@ -5,9 +5,9 @@ import { backoffMs } from '@core/backoff';
 import { messageOf } from '@core/errors';
 
 import type { Link, Setback } from './link';
+import { adoptOwnerless } from './ownership';
 import { fillGaps, restore } from './restore';
 import { send } from './send';
-import { adoptOwnerless } from './unsent';
 
 interface State {
   doing: 'checking' | 'restoring' | 'sending' | null;

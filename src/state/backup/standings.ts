@@ -4,6 +4,7 @@ import type { Records } from '@data/storage/records';
 import { openSaved } from '@state/saved';
 
 const standingSchema = z.object({
+  email: z.string().nullable().default(null),
   /** Null until the user has been asked. */
   enabled: z.boolean().nullable().default(null),
   wifiOnly: z.boolean().default(false),

@@ -3,15 +3,7 @@ import type { Feature } from '@core/model/feature';
 import type { Layer } from '@core/model/layer';
 
 import type { Stores } from './link';
-
-async function ownedBy({ layers, symbolSets, tracks }: Stores, ownerId: string | null) {
-  const own = (item: Pick<Layer, 'ownerId'>) => item.ownerId === ownerId;
-  return {
-    tracks: (await tracks.list()).filter(own),
-    layers: Object.values(layers.getState().layers).filter(own),
-    symbolSets: symbolSets.getState().sets.filter(own),
-  };
-}
+import { ownedBy } from './ownership';
 
 /** An account's work that its backup lacks. Each record's `syncState` is its place in the queue. */
 export async function unsentOf(stores: Stores, userId: string) {
@@ -36,12 +28,4 @@ export async function isOnPhone(stores: Stores, { kind, id }: ItemName): Promise
   if (kind === 'layer') return Boolean(stores.layers.getState().layers[id]?.updatedAt);
   const held = kind === 'track' ? await stores.tracks.list() : stores.symbolSets.getState().sets;
   return held.some((each) => each.id === id);
-}
-
-/** Gives an account whatever was made while nobody was signed in. */
-export async function adoptOwnerless(stores: Stores, ownerId: string): Promise<void> {
-  const { layers, symbolSets, tracks } = await ownedBy(stores, null);
-  const adopted = ({ id }: { id: string }) => ({ id, ownerId });
-  await stores.fieldSync.mark({ layers: layers.map(adopted), symbolSets: symbolSets.map(adopted) });
-  for (const track of tracks) await stores.tracks.mark(adopted(track));
 }
