@@ -18,7 +18,7 @@ import {
   WATER_LEVEL_M,
 } from './terrain';
 
-export const WATER_INK = 0x2f7fb5;
+const WATER_INK = 0x2f7fb5;
 const STREAM_FLOW = 170;
 
 /** Hill shading, lit from the north-west, over a tint that runs from `low` ground to `high`. */
