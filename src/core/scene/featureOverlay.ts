@@ -165,7 +165,23 @@ export function featureLayers(
     },
     paint: { 'text-color': ink, 'text-halo-color': halo, 'text-halo-width': 2 },
   };
-  return [...marks[geometryType], labels];
+  if (geometryType !== 'point') return [...marks[geometryType], labels];
+
+  // Labels avoid only icons, so an unseen one keeps them off each neighbouring point.
+  const clearings: OverlayLayer = {
+    id: `${id}/clearings`,
+    slot: 'points',
+    type: 'symbol',
+    filter,
+    minzoom: labelsFromZoom,
+    layout: {
+      'icon-image': 'square',
+      'icon-size': size / SHAPE_PX / 2,
+      'icon-allow-overlap': true,
+    },
+    paint: { 'icon-opacity': 0 },
+  };
+  return [labels, ...marks.point, clearings];
 }
 
 /** A ring round a selected point, or a line along each side of a line or outline. */
