@@ -46,6 +46,11 @@ test('acceptance 6: a placemark with two photos and a note survives a restart, a
   await app.button('Previous photo').click();
   await expect(page.getByRole('heading', { name: 'Photo 1 of 2' })).toBeVisible();
   await app.look('photo');
+  await page.mouse.move(330, 400);
+  await page.mouse.down();
+  await page.mouse.move(60, 400, { steps: 6 });
+  await page.mouse.up();
+  await expect(page.getByRole('heading', { name: 'Photo 2 of 2' })).toBeVisible();
   await app.button('Close').click();
 
   await app.button('Delete').click();

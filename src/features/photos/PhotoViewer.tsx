@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
+import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
 import type { Photo } from '@core/model/photo';
 import { formatMoment } from '@core/text/dates';
@@ -14,6 +14,8 @@ import { Text } from '@ui/Text';
 import { useHardwareBack } from '@ui/useHardwareBack';
 
 import { DarkStage } from './DarkStage';
+
+const SWIPE_PT = 60;
 
 interface Props {
   photos: readonly Photo[];
@@ -29,6 +31,7 @@ export function PhotoViewer({ photos, first, onRemove, onClose }: Props) {
   const [room, setRoom] = useState<{ width: number; height: number }>(useWindowDimensions());
   const [index, setIndex] = useState(first);
   const [removing, setRemoving] = useState(false);
+  const zoom = useRef<ResumableZoomRefType>(null);
   useHardwareBack(onClose);
   const photo = photos[index];
   if (!photo) return null;
@@ -89,12 +92,19 @@ export function PhotoViewer({ photos, first, onRemove, onClose }: Props) {
           <ResumableZoom
             key={id}
             extendGestures
-            onSwipe={(towards) => step({ left: 1, right: -1, up: 0, down: 0 }[towards])}
+            ref={zoom}
+            maxScale={4}
+            // The library's own swipe has to end within 175 ms, which a gloved hand does not manage.
+            onPanEnd={({ translationX }) => {
+              if (zoom.current?.getState().scale === 1 && Math.abs(translationX) > SWIPE_PT)
+                step(-Math.sign(translationX));
+            }}
           >
             <Image
               accessibilityLabel={title}
               source={{ uri }}
               allowDownscaling={false}
+              draggable={false}
               style={fitContainer(width / height || 1, room)}
             />
           </ResumableZoom>
