@@ -32,13 +32,18 @@ export function Banner({ text, tone = 'note', icon, action, floating }: Props) {
     >
       <Row style={[styles.message, floating && styles.inert]}>
         <Icon name={icon ?? usual} size={22} tone={ink} />
-        <Text kind="smallStrong" tone={ink} style={styles.text}>
+        <Text
+          kind="smallStrong"
+          tone={ink}
+          maxFontSizeMultiplier={floating ? 1.3 : 2}
+          style={styles.text}
+        >
           {text}
         </Text>
       </Row>
       {action && (
         <Touch onPress={() => action.onPress()} style={styles.action}>
-          <Text kind="smallStrong" tone={ink} style={styles.link}>
+          <Text kind="smallStrong" tone={ink} maxFontSizeMultiplier={1.3} style={styles.link}>
             {action.label}
           </Text>
         </Touch>

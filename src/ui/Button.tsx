@@ -60,7 +60,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={22} tone={ink} />
       )}
-      <Text kind="strong" tone={ink} style={styles.label}>
+      <Text kind="strong" tone={ink} maxFontSizeMultiplier={1.6} style={styles.label}>
         {label}
       </Text>
     </Touch>
@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     borderWidth: 1,
   },
-  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: 88, paddingHorizontal: space.sm },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -55,6 +55,6 @@ export function Chips<Value>({ label, options, value, onChange }: ChoiceProps<Va
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   row: { paddingHorizontal: space.lg },
-  target: { minHeight: touch.least, justifyContent: 'center' },
+  target: { minHeight: touch.least, justifyContent: 'center', paddingVertical: space.xs },
   chip: { paddingHorizontal: 14, paddingVertical: 7, borderRadius: radius.round, borderWidth: 1 },
 });

@@ -21,7 +21,7 @@ export function Details({
             <Text kind="small" tone="muted" style={styles.label}>
               {label}
             </Text>
-            <Text kind="strong" selectable style={styles.value}>
+            <Text kind="strong" selectable style={styles.fact}>
               {value}
             </Text>
           </Row>
@@ -33,5 +33,5 @@ export function Details({
 const styles = StyleSheet.create({
   row: { paddingVertical: space.md, borderBottomWidth: 1 },
   label: { maxWidth: '45%' },
-  value: { flex: 1, textAlign: 'right' },
+  fact: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

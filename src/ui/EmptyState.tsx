@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Icon, type IconName } from './Icon';
@@ -20,7 +20,11 @@ interface Props {
 export function EmptyState({ icon, text, detail, children }: Props) {
   const { tint } = useColours();
   return (
-    <View style={styles.state}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}
+    >
       <View aria-hidden style={[styles.disc, { backgroundColor: tint }]}>
         {icon === 'busy' ? <ActivityIndicator /> : <Icon name={icon} size={36} tone="onTint" />}
       </View>
@@ -33,7 +37,7 @@ export function EmptyState({ icon, text, detail, children }: Props) {
         </Text>
       ) : null}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -29,7 +29,13 @@ export function Figures({ figures }: { figures: readonly Figure[] }) {
             {value}
             {unit ? <Text kind="smallStrong"> {unit}</Text> : null}
           </Text>
-          <Text kind="label" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            kind="label"
+            tone="muted"
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {label}
           </Text>
         </View>
@@ -40,5 +46,5 @@ export function Figures({ figures }: { figures: readonly Figure[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingVertical: space.xs },
-  figure: { flex: 1, alignItems: 'center' },
+  figure: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
 });

@@ -23,6 +23,8 @@ interface Props {
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself. */
   scroll?: boolean;
+  /** Content that scrolls by itself may take the whole width of a tablet. */
+  wide?: boolean;
   children: ReactNode;
 }
 
@@ -33,6 +35,7 @@ export function Screen({
   actions,
   footer,
   scroll = true,
+  wide,
   children,
 }: Props) {
   const { ground, surface } = useColours();
@@ -45,10 +48,15 @@ export function Screen({
 
   return (
     <View style={[styles.fill, edges, { backgroundColor: ground }]}>
-      <Row gap="xs" style={[styles.header, tab && styles.tabHeader]}>
+      <Row gap="xs" style={[styles.header, tab && styles.tabHeader, wide && styles.wide]}>
         {kind === 'page' && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
         {kind === 'form' && <IconButton icon="close" label="Close" onPress={onBack} />}
-        <Text role="heading" kind={tab ? 'title' : 'heading'} numberOfLines={2} style={styles.fill}>
+        <Text
+          role="heading"
+          kind={tab ? 'title' : 'heading'}
+          numberOfLines={2}
+          style={styles.title}
+        >
           {title}
         </Text>
         {actions}
@@ -64,7 +72,9 @@ export function Screen({
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.fill, styles.body, { paddingBottom: bottom }]}>{children}</View>
+        <View style={[styles.fill, styles.body, wide && styles.wide, { paddingBottom: bottom }]}>
+          {children}
+        </View>
       )}
       {footer ? (
         <KeyboardStickyView
@@ -88,6 +98,8 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { ...column, minHeight: touch.walking + space.sm, paddingHorizontal: space.xs },
+  title: { flex: 1, paddingVertical: space.xs },
+  wide: { maxWidth: '100%' },
   tabHeader: { paddingLeft: space.lg, marginTop: space.sm },
   body: { ...column, flexGrow: 1, paddingHorizontal: space.lg, gap: space.md },
   footer: {

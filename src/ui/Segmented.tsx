@@ -24,11 +24,17 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              // Longer labels get more room, so that large text does not break a word.
+              { flex: option.label.length + 5 },
               index > 0 && { borderLeftWidth: 1, borderColor: outline },
               on && { backgroundColor: tint },
             ]}
           >
-            <Text kind={on ? 'smallStrong' : 'small'} style={styles.label}>
+            <Text
+              kind={on ? 'smallStrong' : 'small'}
+              maxFontSizeMultiplier={1.5}
+              style={styles.label}
+            >
               {option.label}
             </Text>
           </Touch>
@@ -40,6 +46,6 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.sheet, overflow: 'hidden' },
-  segment: { flex: 1, minHeight: touch.least, justifyContent: 'center', padding: space.xs },
+  segment: { minHeight: touch.least, justifyContent: 'center', padding: space.xs },
   label: { textAlign: 'center' },
 });

@@ -14,7 +14,12 @@ export interface SheetHeaderProps {
 export function SheetHeader({ title, onClose, actions }: SheetHeaderProps) {
   return (
     <Row gap="xs" style={{ marginRight: -space.md }}>
-      <Text role="heading" kind="heading" numberOfLines={2} style={{ flex: 1 }}>
+      <Text
+        role="heading"
+        kind="heading"
+        numberOfLines={2}
+        style={{ flex: 1, paddingVertical: space.sm }}
+      >
         {title}
       </Text>
       {actions}

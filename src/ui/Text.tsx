@@ -30,7 +30,7 @@ export function Text({ kind = 'body', tone = 'ink', style, ...props }: Props) {
   const color = useColours()[tone];
   return (
     <NativeText
-      maxFontSizeMultiplier={kind === 'title' ? 1.3 : 2}
+      maxFontSizeMultiplier={kind === 'title' ? 1.3 : kind === 'heading' ? 1.6 : 2}
       {...props}
       style={[kinds[kind], { color, fontVariant: ['tabular-nums'] }, style]}
     />

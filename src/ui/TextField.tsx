@@ -1,10 +1,10 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { fieldBox } from './fieldStyle';
+import { fieldBox, fieldText } from './fieldStyle';
 import { Text } from './Text';
 import { useColours } from './theme';
-import { font, space } from './tokens';
+import { space } from './tokens';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -53,6 +53,7 @@ export function TextField({
           <TextInput
             ref={field}
             aria-label={label}
+            maxFontSizeMultiplier={2}
             placeholderTextColor={colours.outline}
             selectionColor={colours.accent}
             {...input}
@@ -87,15 +88,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   label: { paddingTop: 6 },
   input: {
+    ...fieldText,
     minHeight: 31,
     paddingTop: 0,
     paddingLeft: 0,
     paddingRight: space.md,
     paddingBottom: 6,
-    fontFamily: font.regular,
-    fontSize: 16,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   lines: { minHeight: 72, paddingTop: 2, textAlignVertical: 'top' },
   note: { paddingTop: space.xs, paddingHorizontal: space.md },

@@ -62,6 +62,7 @@ function LayerTable({ layer }: { layer: Layer }) {
     <Screen
       title={layer.name}
       scroll={false}
+      wide
       actions={undoButton}
       footer={
         ids.size > 0 && <BulkActions layer={layer} columns={columns} ids={ids} onDone={done} />

@@ -18,6 +18,7 @@ import { IconButton } from '@ui/IconButton';
 import { Row } from '@ui/Row';
 import { Screen } from '@ui/Screen';
 import { SearchField } from '@ui/SearchField';
+import { space } from '@ui/tokens';
 
 import { ItemList } from './ItemList';
 import { RegionSheet } from './RegionSheet';
@@ -96,7 +97,7 @@ export function CatalogueScreen() {
 
   return (
     <Screen kind="tab" title="Catalogue" actions={actions} scroll={false}>
-      <View>
+      <View style={{ gap: space.xs }}>
         <SearchField
           label="Search by title, publisher or region"
           maxLength={MAX_QUERY_LENGTH}

@@ -6,7 +6,8 @@ import type { LonLat } from '@core/geo/types';
 import { PlanError } from '@core/plans';
 import { useApp } from '@features/shell/appContext';
 import { Banner } from '@ui/Banner';
-import { SearchField } from '@ui/SearchField';
+import { IconButton } from '@ui/IconButton';
+import { TextField } from '@ui/TextField';
 import { space } from '@ui/tokens';
 
 import { Readings } from './Readings';
@@ -62,7 +63,7 @@ export function CoordinateField({ label, initial, onChange, onEntry, onSubmit, a
 
   return (
     <View style={{ gap: space.xs }}>
-      <SearchField
+      <TextField
         label={label}
         value={text}
         placeholder={example}
@@ -70,6 +71,8 @@ export function CoordinateField({ label, initial, onChange, onEntry, onSubmit, a
         autoCapitalize="characters"
         keyboardType="numbers-and-punctuation"
         returnKeyType="done"
+        autoCorrect={false}
+        control={text ? <IconButton icon="close" label="Clear" onPress={() => type('')} /> : null}
         // Half a coordinate is no mistake while it is still being typed.
         hint={advice}
         error={typing ? undefined : advice}

@@ -56,7 +56,7 @@ function LayerContents({ layer }: { layer: Layer }) {
         text={`No ${nouns} yet.`}
         detail={`${how} on the map to add one.`}
       >
-        <Button label="Open the map" onPress={goToMap} />
+        <Button label="Open the map" onPress={() => goToMap({ tool: null })} />
         <Button
           kind="text"
           icon={fields.locked ? 'lock-outline' : 'form-select'}

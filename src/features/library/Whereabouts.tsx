@@ -4,6 +4,7 @@ import { distanceToMapM } from '@core/library/arrange';
 import { frameAt } from '@core/library/coverage';
 import type { MapDoc } from '@core/model/mapDoc';
 import { formatDistance } from '@core/units/distance';
+import { useUnits } from '@features/settings/useUnits';
 import { useApp } from '@features/shell/appContext';
 import { Icon } from '@ui/Icon';
 import { Row } from '@ui/Row';
@@ -11,9 +12,9 @@ import { Text } from '@ui/Text';
 
 /** Whether the user stands on a map, or how far off it lies. */
 export function Whereabouts({ map }: { map: MapDoc }) {
-  const { position, settings } = useApp();
+  const { position } = useApp();
   const here = useStore(position, ({ fix, stale }) => (stale ? undefined : fix?.at));
-  const units = useStore(settings, (state) => state.units);
+  const units = useUnits();
   if (!here || !map.frames.length) return null;
   if (frameAt(map, here) === undefined) {
     const awayM = distanceToMapM(map, here);

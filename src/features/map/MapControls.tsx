@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FenceBanners } from '@features/geofences/FenceAlerts';
 import { LocationBanner } from '@features/gps/LocationBanner';
 import { MapSearchBar } from '@features/search/MapSearchBar';
 import { goBack } from '@ui/goBack';
@@ -27,6 +28,7 @@ export function MapControls() {
       </View>
       <View style={styles.row}>
         <View style={[styles.stack, styles.banners]}>
+          <FenceBanners />
           <LocationBanner />
           <OutsideBanner />
           <PreparingBanner />

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { distanceToBboxM } from '@core/geo/bbox';
 import { sheetCovers } from '@core/library/coverage';
 import { formatDistance } from '@core/units/distance';
+import { useUnits } from '@features/settings/useUnits';
 import { useApp } from '@features/shell/appContext';
 import { Banner } from '@ui/Banner';
 
@@ -10,12 +11,12 @@ import { useCoveringMap } from './useCoveringMap';
 import { useOpenMap } from './useOpenMap';
 
 export function OutsideBanner() {
-  const { position, settings } = useApp();
+  const { position } = useApp();
   const sheet = useOpenMap().frame?.sheet;
   const outsideAt = useStore(position, ({ fix }) =>
     sheet && fix && !sheetCovers(sheet, fix.at) ? fix.at : undefined,
   );
-  const units = useStore(settings, (state) => state.units);
+  const units = useUnits();
   const better = useCoveringMap(outsideAt);
   if (!sheet || !outsideAt) return null;
 

@@ -13,13 +13,14 @@ export function PositionBar() {
   const { mapView, position } = useApp();
   const following = useStore(mapView, ({ follow }) => follow !== 'off');
   const mine = useStore(position, ({ fix }) => (following ? fix?.at : undefined));
+  const stale = useStore(position, (state) => state.stale);
   const at = useStore(mapView, ({ viewport }) => mine ?? viewport?.centre);
   return (
     <View testID="position-bar" style={[styles.bar, { backgroundColor: useColours().control }]}>
       <View style={styles.lines}>
         <View style={styles.captions}>
           <Text kind="small" tone="onControlMuted">
-            {mine ? 'My position' : 'Crosshair'}
+            {mine ? (stale ? 'Last position' : 'My position') : 'Crosshair'}
           </Text>
           <FixStatus />
         </View>

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { metresPerPoint } from '@core/scene/camera';
 import { scaleRule } from '@core/scene/scaleRule';
+import { useUnits } from '@features/settings/useUnits';
 import { useApp } from '@features/shell/appContext';
 import { Text } from '@ui/Text';
 import { useColours } from '@ui/theme';
@@ -12,9 +13,9 @@ import { radius, space } from '@ui/tokens';
 const ROOM_PT = 140;
 
 export function ScaleRule() {
-  const { mapView, settings } = useApp();
+  const { mapView } = useApp();
   const { surface, ink } = useColours();
-  const units = useStore(settings, (state) => state.units);
+  const units = useUnits();
   const rule = useStore(
     mapView,
     useShallow(({ viewport }) => viewport && scaleRule(metresPerPoint(viewport), ROOM_PT, units)),

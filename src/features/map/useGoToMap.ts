@@ -10,7 +10,8 @@ interface Visit {
   /** Left out, it is the last map if that covers `show` or else the user, or the best that does. */
   mapId?: string | null;
   show?: LonLat | Bbox;
-  tool?: string;
+  /** Null brings the toolbar back. */
+  tool?: string | null;
 }
 
 /** Goes to the map screen from anywhere, back down the stack if it is already there. */
@@ -32,7 +33,7 @@ export function useGoToMap(): (visit?: Visit) => void {
 
       mapView.open(mapId === undefined ? fittingMap() : mapId);
       if (show) mapView.show(show);
-      if (tool) mapView.setTool(tool);
+      if (tool !== undefined) mapView.setTool(tool);
       if (viewport) router.dismissTo('/map');
       else router.navigate('/map');
     },

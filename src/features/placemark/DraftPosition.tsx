@@ -43,7 +43,7 @@ export function DraftPosition({ draft: { isNew, doubt }, placing, onAveraging }:
           {away} from where you stand
         </Text>
       ) : null}
-      <Row gap="xs">
+      <Row gap="xs" style={{ flexWrap: 'wrap' }}>
         <Button
           grow
           kind="text"

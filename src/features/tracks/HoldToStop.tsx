@@ -36,7 +36,7 @@ export function HoldToStop({ onStop }: { onStop: () => void }) {
       >
         <Animated.View style={[styles.fill, { backgroundColor: tint }, fill]} />
         <Icon name="stop" size={22} tone="danger" />
-        <Text kind="strong" style={styles.label}>
+        <Text kind="strong" maxFontSizeMultiplier={1.6} style={styles.label}>
           Hold to stop
         </Text>
       </Pressable>
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
     minHeight: touch.walking,
+    paddingHorizontal: space.sm,
     borderWidth: 1,
     borderRadius: radius.round,
     overflow: 'hidden',
