@@ -13,7 +13,11 @@ function licenceOf(name: string) {
   return {
     name,
     licence: String(JSON.parse(read('package.json')).license),
-    text: texts.map(read).join('\n\n'),
+    // Lines that were wrapped for a terminal would be ragged on a phone.
+    text: texts
+      .map(read)
+      .join('\n\n')
+      .replace(/(\S) *\r?\n *(?=[^\s*-])/g, '$1 '),
   };
 }
 
