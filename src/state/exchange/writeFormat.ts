@@ -7,6 +7,7 @@ import { writePackageLines } from '@core/exchange/write/geoPackage';
 import { writeGpx } from '@core/exchange/write/gpx';
 import { writeKml } from '@core/exchange/write/kml';
 import { writeShapefiles } from '@core/exchange/write/shapefile';
+import { formatCount } from '@core/units/number';
 
 import {
   type Ending,
@@ -17,7 +18,7 @@ import {
   streamTo,
 } from './exportFile';
 import type { Sources } from './sources';
-import { type ExportSubject, gather } from './subject';
+import { describe, type ExportSubject, gather } from './subject';
 import type { TransferControls } from './transfers';
 
 export interface ExportChoice {
@@ -63,6 +64,11 @@ export async function writeFormat(
   const streamed = format === 'gpkg' ? { ...file, path: `${file.path}.lines` } : file;
   await streamTo(files, streamed, total, controls, async (output, advance) => {
     await write(bundle, output, crs);
+    const behind = endingWithPhotos ? 0 : describe(stores, subject).photos;
+    if (behind)
+      output.warn(
+        `This file leaves out ${formatCount(behind, 'photo')}. KML and CSV carry photos.`,
+      );
     for (const [photo, path] of photoPaths) {
       if (!(await output.picture(path, photo.localPath))) output.warn(PHOTOS_GONE);
       advance(PHOTO_WEIGHT);

@@ -17,8 +17,8 @@ import { describe, type ExportSubject, gather } from './subject';
 import type { TransferControls } from './transfers';
 
 const [MOST_FEATURES, MOST_PHOTOS] = [500, 1000];
-/** The printer takes all photos at once, so they share this many pixels however many they are. */
-const PHOTO_PIXELS = 60e6;
+/** Android prints about 15 MB of HTML at most, so the photos share this many pixels. */
+const PHOTO_PIXELS = 24e6;
 const LONGEST_SIDE_PX = 800;
 const PHOTOS_AT_ONCE = 4;
 /** The closest that the overview comes to features with no sheet under them. */

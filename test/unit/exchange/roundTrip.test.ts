@@ -179,16 +179,16 @@ test('CSV is marked as UTF-8, and no text in it is a formula', async () => {
 
 describe('a shapefile', () => {
   test('is held back until the user has heard what was shortened', async () => {
-    const attributes = { 'Diameter (inner)': 1, 'Diameter (outer)': 2 };
+    const attributes = { 'Diameter (inner)': 1, 'Diameter (mm)': 2 };
     const office = await officeWith([pointAt([15, 61], { note: '木'.repeat(100), attributes })]);
     const { bytes, warnings } = await office.send({ format: 'shp' });
     expect(warnings).toEqual([
       expect.stringContaining('1 text in “note” cut'),
-      expect.stringContaining('“Diameter (outer)” is “Diameter_o”'),
+      expect.stringContaining('“Diameter (mm)” is “Diamete_mm”'),
     ]);
     expect(office.platform.phone.getState().shared).toEqual([]);
     expect((await bring(bytes)).features).toMatchObject([
-      { note: '木'.repeat(84), attributes: { Diameter_i: 1, Diameter_o: 2 } },
+      { note: '木'.repeat(84), attributes: { Diameter_i: 1, Diamete_mm: 2 } },
     ]);
   });
 
@@ -210,6 +210,12 @@ describe('a shapefile', () => {
       expect(distanceM(features[0].geometry.coordinates, at)).toBeLessThan(0.02);
     },
   );
+
+  test('says that it leaves photos behind', async () => {
+    const office = await openOffice();
+    await office.bring(culvertsKmz([{ name: 'A', at: [15, 61], photos: 2 }]));
+    expect((await office.send({ format: 'shp' })).warnings.join()).toContain('leaves out 2 photos');
+  });
 
   test('needs Pro, as GeoPackage does', async () => {
     const office = await officeWith([pointAt([15, 61])]);

@@ -24,6 +24,14 @@ function within(text: string, most: number): string {
   return kept;
 }
 
+/** A short last word is often a unit, and "Diameter_mm" must not become "Diameter_m". */
+function fieldName(name: string, suffix: string): string {
+  const words = name.replace(/(.)_+$/, '$1');
+  const unit = /_[a-z\d]{1,3}$/i.exec(words)?.[0] ?? '';
+  const stem = words.slice(0, words.length - unit.length);
+  return within(stem, NAME_BYTES - suffix.length - unit.length) + suffix + unit;
+}
+
 function spell(value: AttributeValue | undefined, type: Column['type']): string {
   if (typeof value === 'number') return Math.abs(value) < 1e-8 ? `${value}` : decimal(value);
   return (type === 'date' ? value?.replaceAll('-', '') : value) ?? '';
@@ -31,10 +39,7 @@ function spell(value: AttributeValue | undefined, type: Column['type']): string 
 
 /** Each column with its dBASE name and the width of its longest value. */
 async function measure(layer: ExportLayer, output: Output) {
-  const unique = uniqueNames(
-    [],
-    (name, suffix) => within(name, NAME_BYTES - suffix.length) + suffix,
-  );
+  const unique = uniqueNames([], fieldName);
   const fields = (await columnsOf([layer], output)).map((column) => {
     const name = column.origin === 'attribute' ? '' : unique(column.key);
     return { ...column, name, width: column.type === 'date' ? 8 : 1, decimals: 0, cut: 0 };
