@@ -35,6 +35,8 @@ module.exports = [
       '**/dist/',
       '**/.expo/',
       '.cache/',
+      'android/',
+      'ios/',
       'dev/public/',
       'assets/generated/',
       'functions/lib/',
