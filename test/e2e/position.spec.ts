@@ -75,6 +75,7 @@ test('a boundary walk outlives a kill, is followed back, and becomes an area', a
   await app.button('Way back').click();
   await expect.poll(() => numberIn(figure(page, 'Remaining'))).toBeCloseTo(200, -1);
   await app.button('Stop following').click();
+  await expect(app.button('Pause')).toBeVisible();
 
   await app.launch();
   await expect(app.text('Recording was interrupted')).toBeVisible();

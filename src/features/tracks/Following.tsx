@@ -90,14 +90,14 @@ export function FollowBanner() {
 }
 
 export function FollowPanel() {
-  const { following, mapView } = useApp();
+  const { following, recorder, mapView } = useApp();
   const units = useUnits();
   const way = useWayLeft();
   if (!way) return null;
   const { name, remainingM, seconds, offM, arrived } = way;
   const close = () => mapView.setTool(null);
   const stop = () => {
-    close();
+    mapView.setTool(recorder.getState().track ? 'record' : null);
     following.stop();
   };
   return (

@@ -16,7 +16,7 @@ import { space } from '@ui/tokens';
 import { HoldToStop } from './HoldToStop';
 import { TrackFigures } from './TrackFigures';
 import { useFinishRecording } from './useFinishRecording';
-import { useFollowLine } from './useFollowLine';
+import { useWayBack } from './useWayBack';
 
 function Trouble() {
   const { position, recorder } = useApp();
@@ -41,15 +41,9 @@ function Recording({ track, onHide }: { track: Track; onHide: () => void }) {
   const { recorder, notices } = useApp();
   const startPlacemark = useStartPlacemark();
   const finish = useFinishRecording();
-  const followLine = useFollowLine();
+  const retrace = useWayBack();
   const running = track.state === 'recording';
   const tone = running ? 'danger' : 'muted';
-
-  function retrace(): void {
-    const { settled = [], recent = [], fresh = [] } = recorder.getState().trail ?? {};
-    const coordinates = [...settled.flat(), ...recent, fresh].flat().reverse();
-    followLine({ name: 'Way back', geometry: { type: 'LineString', coordinates } });
-  }
 
   return (
     <>
@@ -63,7 +57,7 @@ function Recording({ track, onHide }: { track: Track; onHide: () => void }) {
       </Row>
       <TrackFigures track={track} />
       {running && <Trouble />}
-      <Row style={{ paddingTop: space.xs }}>
+      <Row style={{ flexWrap: 'wrap', paddingTop: space.xs }}>
         <Button
           large
           grow
