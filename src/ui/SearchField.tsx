@@ -45,5 +45,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.round,
   },
-  input: { ...fieldText, flex: 1, minWidth: 0, minHeight: touch.least, padding: 0 },
+  input: {
+    ...fieldText,
+    flex: 1,
+    minWidth: 0,
+    minHeight: touch.least,
+    padding: 0,
+    marginRight: space.xs,
+  },
 });

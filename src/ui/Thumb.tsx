@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColours } from './theme';
@@ -10,13 +10,14 @@ export const THUMB_PT = 56;
 interface Props {
   uri?: string | null;
   size?: number;
-  /** An icon or symbol, shown where there is no picture. */
+  /** An icon or symbol, shown for as long as there is no picture. */
   children?: ReactNode;
 }
 
 /** The rounded square at the start of a row. */
 export function Thumb({ uri, size = THUMB_PT, children }: Props) {
   const { surface, hairline } = useColours();
+  const [loaded, setLoaded] = useState<string>();
   return (
     <View
       aria-hidden
@@ -25,16 +26,16 @@ export function Thumb({ uri, size = THUMB_PT, children }: Props) {
         { width: size, height: size, backgroundColor: surface, borderColor: hairline },
       ]}
     >
+      {uri && uri === loaded ? null : children}
       {uri ? (
         <Image
           source={{ uri }}
           recyclingKey={uri}
           cachePolicy="memory"
+          onLoad={() => setLoaded(uri)}
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        children
-      )}
+      ) : null}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { Image } from 'expo-image';
 import { useLocalSearchParams } from 'expo-router';
 import prettyBytes from 'pretty-bytes';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { getCatalogueItem } from '@core/api/catalogue';
@@ -39,6 +39,7 @@ function sidesM(bbox: Bbox): number[] {
 function ItemFacts({ item }: { item: CatalogueItem }) {
   const { bought, price, pictureUri } = useOffer(item);
   const units = useUnits();
+  const [pictured, setPictured] = useState(true);
   const alone = useMemo(() => [item], [item]);
   const whereabouts = useStore(useApp().position, ({ fix, stale }) => {
     if (!fix || stale) return null;
@@ -47,14 +48,17 @@ function ItemFacts({ item }: { item: CatalogueItem }) {
   });
   return (
     <>
-      <Card>
-        <Image
-          source={{ uri: pictureUri }}
-          accessibilityLabel="The whole sheet"
-          contentFit="contain"
-          style={{ height: 240 }}
-        />
-      </Card>
+      {pictured && (
+        <Card>
+          <Image
+            source={{ uri: pictureUri }}
+            accessibilityLabel="The whole sheet"
+            contentFit="contain"
+            onError={() => setPictured(false)}
+            style={{ height: 240 }}
+          />
+        </Card>
+      )}
       <Row>
         <Badge label={CATEGORY_NAMES[item.category]} />
       </Row>

@@ -9,6 +9,7 @@ import { type CatalogueItem, CATEGORY_NAMES } from '@core/model/catalogueItem';
 import { Unanswered } from '@features/online/Unanswered';
 import { useApp } from '@features/shell/appContext';
 import { Button } from '@ui/Button';
+import { Icon } from '@ui/Icon';
 import { ListRow } from '@ui/ListRow';
 import { Text } from '@ui/Text';
 import { Thumb } from '@ui/Thumb';
@@ -28,7 +29,11 @@ function ItemRow({ item }: { item: CatalogueItem }) {
     <ListRow
       title={title}
       detail={`${CATEGORY_NAMES[category]} · ${scale} · ${prettyBytes(sizeBytes, { nonBreakingSpace: true })}`}
-      leading={<Thumb uri={pictureUri} />}
+      leading={
+        <Thumb uri={pictureUri}>
+          <Icon name="map-outline" />
+        </Thumb>
+      }
       trailing={
         <Text kind="smallStrong" tone={held ? 'good' : 'ink'}>
           {held || price}

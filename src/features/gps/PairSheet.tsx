@@ -28,7 +28,7 @@ function Scan({ onPaired, onRetry }: { onPaired: () => void; onRetry: () => void
   if (problem) {
     return (
       <EmptyState icon="bluetooth-off" text={problem}>
-        <Row>
+        <Row style={{ flexWrap: 'wrap', justifyContent: 'center' }}>
           <Button kind="outline" label="Try again" onPress={onRetry} />
           {problem === BLUETOOTH_PROBLEMS.denied && (
             <Button
