@@ -1,7 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 const LOST = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
-const MOST_ROUNDS = 50;
+const MOST_ROUNDS = 10;
 
 /** Awaits a `create` or a write with a precondition. False if another request got there first. */
 export const wonRace = (write: Promise<unknown>): Promise<boolean> =>

@@ -17,7 +17,7 @@ import {
   organisationsIn,
   type ReadOrganisation,
 } from './documents';
-import { hasFreeSeat } from './seats';
+import { seatsOf } from './seats';
 
 /** The writes that put a user in an organisation. They fail if the user has since joined another. */
 async function entering(db: Firestore, person: Person, organisation: ReadOrganisation['ref']) {
@@ -41,26 +41,34 @@ export const foundOrganisation = ({ db }: Server, admin: Person, name: string) =
     return committed((await entering(db, admin, organisation)).create(organisation, fields));
   });
 
-/** The seat is taken only if the list of members is still the one that was counted. */
-export const acceptInvitation = (server: Server, person: Person, organisationId: string) =>
-  untilWon(async () => {
-    const { db } = server;
-    const invitation = await invitationTo(db, organisationId, person.email).get();
-    const read = await organisationsIn(db).doc(organisationId).get();
-    const organisation = read.data();
-    if (!organisation || !isOpen(invitation.data())) {
-      throw new ApiError('notFound', 'This invitation is no longer open. Ask for a new one.');
-    }
-    if (!(await hasFreeSeat(server, organisation))) {
-      throw new ApiError('conflict', 'Every seat is taken. Ask the admin for one, then try again.');
-    }
-    const memberIds = [...organisation.memberIds, person.id];
+/**
+ * Everyone joins the end of the list, and whoever lands beyond the last seat steps back out. Seats
+ * go by place in the list, so none is ever given twice, and those who accept together never clash.
+ */
+export async function acceptInvitation(server: Server, person: Person, organisationId: string) {
+  const { db } = server;
+  const invitation = invitationTo(db, organisationId, person.email);
+  const organisation = organisationsIn(db).doc(organisationId);
+  const closed = new ApiError('notFound', 'This invitation is no longer open. Ask for a new one.');
+  await untilWon(async () => {
+    if (!isOpen((await invitation.get()).data()) || !(await organisation.get()).exists)
+      throw closed;
     return committed(
-      (await entering(db, person, read.ref))
-        .update(read.ref, { memberIds }, { lastUpdateTime: read.updateTime })
-        .delete(invitation.ref, { exists: true }),
+      (await entering(db, person, organisation))
+        .update(organisation, { memberIds: FieldValue.arrayUnion(person.id) })
+        // This fails if the invitation has just been taken back.
+        .update(invitation, { email: person.email }),
     );
   });
+
+  const joined = await organisationOf(db, person.id);
+  if (!joined) throw closed;
+  if (joined.data().memberIds.indexOf(person.id) >= (await seatsOf(server, joined.data()))) {
+    await dismiss(db, joined, person.id);
+    throw new ApiError('conflict', 'Every seat is taken. Ask the admin for one, then try again.');
+  }
+  await invitation.delete();
+}
 
 export async function dismiss(db: Firestore, { ref }: ReadOrganisation, userId: string) {
   await db

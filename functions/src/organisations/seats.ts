@@ -21,6 +21,3 @@ export async function seatExpiries(server: Server, { adminId }: OrganisationDocu
 
 export const seatsOf = async (server: Server, organisation: OrganisationDocument) =>
   (await seatExpiries(server, organisation)).length;
-
-export const hasFreeSeat = async (server: Server, organisation: OrganisationDocument) =>
-  (await seatsOf(server, organisation)) > organisation.memberIds.length;

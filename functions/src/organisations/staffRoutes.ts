@@ -25,7 +25,7 @@ import {
   requireAdmin,
 } from './documents';
 import { acceptInvitation, dismiss, foundOrganisation, leave } from './membership';
-import { hasFreeSeat, seatsOf } from './seats';
+import { seatsOf } from './seats';
 
 const INVITATION_DAYS = 30;
 const INVITE_RATE = { most: 500, windowMs: DAY_MS };
@@ -93,9 +93,9 @@ export const staffRoutes = [
   route(inviteStaff, async ({ email }, context) => {
     const { db, mail, caller } = context;
     const read = await requireAdmin(context);
-    const { name } = read.data();
+    const { name, memberIds } = read.data();
     if (await memberAt(read, email)) return {};
-    if (!(await hasFreeSeat(context, read.data()))) {
+    if (memberIds.length >= (await seatsOf(context, read.data()))) {
       throw new ApiError('conflict', 'No seat is free. Add seats, or remove a member.');
     }
     if (!(await withinRate(db, ['invitations', caller.id], INVITE_RATE))) {
