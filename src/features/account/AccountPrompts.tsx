@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { hasProTools } from '@core/plans';
+import { useStanding } from '@features/backup/useStanding';
 import { useApp } from '@features/shell/appContext';
 import { ConfirmSheet } from '@ui/ConfirmSheet';
 
@@ -12,7 +13,9 @@ export function AccountPrompts() {
   const professional = useStore(session, ({ useType }) => useType === 'professional');
   const unlicensed = useStore(entitlement, ({ plan }) => professional && !hasProTools(plan));
   const [due, setDue] = useState(unlicensed);
-  if (!due || !unlicensed) return null;
+  // One sheet at a time: the question about backup goes first.
+  const askingAboutBackup = useStanding()?.enabled === null;
+  if (!due || !unlicensed || askingAboutBackup) return null;
   return (
     <ConfirmSheet
       title="Professional use needs Pro"
