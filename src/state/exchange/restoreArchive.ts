@@ -49,7 +49,7 @@ export async function restoreArchive(
   const { files, device } = stores.platform;
   const [scratch, ownerId] = [`${SCRATCH}/restore/${device.newId()}`, stores.ownerId()];
   const totalBytes = [...archive.values()].reduce((sum, { size }) => sum + size, 0);
-  let [readBytes, photoCount] = [0, 0];
+  let [readBytes, photoCount, fenceCount] = [0, 0, 0];
 
   async function read(name: string): Promise<Uint8Array> {
     await pause();
@@ -98,6 +98,10 @@ export async function restoreArchive(
   }
 
   async function feed(batch: ImportBatch, trackBatch: TrackBatch): Promise<void> {
+    await stores.fenceArrivals.stage(
+      manifest.geofences.map((fence) => ({ ...fence, ownerId })),
+      batch,
+    );
     for (const set of manifest.symbolSets) {
       for (const { id } of set.symbols) await unpack(symbolPath(id));
       await batch.addSymbolSet({ ...set, ownerId }, (id) => `${scratch}/${symbolPath(id)}`);
@@ -121,9 +125,10 @@ export async function restoreArchive(
   const onProgress = (fraction: number) =>
     progress(UNPACKING_SHARE + fraction * (1 - UNPACKING_SHARE));
   const setsBefore = stores.symbolSets.getState().sets.length;
-  const stored = await takeIn(stores, feed, { signal, onProgress }).finally(() =>
-    files.remove(scratch),
-  );
+  const stored = await takeIn(stores, feed, { signal, onProgress }).finally(async () => {
+    await files.remove(scratch);
+    fenceCount = await stores.fenceArrivals.settle();
+  });
   return {
     fileName,
     restored: true,
@@ -133,9 +138,7 @@ export async function restoreArchive(
       feature: stored.added + stored.replaced,
       photo: photoCount,
       track: stored.tracks.length,
-      geofence: await stores.geofences.restore(
-        manifest.geofences.map((fence) => ({ ...fence, ownerId })),
-      ),
+      geofence: fenceCount,
       'symbol set': stores.symbolSets.getState().sets.length - setsBefore,
     },
     kept: stored.kept,

@@ -8,6 +8,7 @@ import type { Position } from '@state/position';
 
 import { createBackgroundConsent } from './backgroundConsent';
 import { createFenceAlerts } from './fenceAlerts';
+import { createFenceArrivals } from './fenceArrivals';
 import { createFenceDraft } from './fenceDraft';
 import { createFollowing } from './following';
 import { openGeofences } from './geofences';
@@ -48,6 +49,7 @@ export async function openTracking(stores: Base & Account & Position & Maps & Fi
     recorder,
     geofences,
     fenceAlerts,
+    fenceArrivals: createFenceArrivals(stores, geofences),
     fenceDraft: createFenceDraft(stores, geofences),
     shapeOfTrack: createTrackShapes(tracks),
     following: createFollowing(stores),

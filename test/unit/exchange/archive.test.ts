@@ -87,3 +87,22 @@ test('an archive that is incomplete, tampered with or too new restores nothing',
   );
   expect(await everythingOn(office)).toEqual(before);
 });
+
+test('wherever a restore is killed, a relaunch finds all of it or none', async () => {
+  const outcomes = new Set();
+  for (let lasts = 0, writes = Infinity; writes >= lasts; lasts++) {
+    const office = await openOffice();
+    const { files, keyValue } = office.platform;
+    writes = 0;
+    keyValue.beforeWrite = () => {
+      if (++writes > lasts) throw new Error('Killed');
+    };
+    await office.bring(SAMPLE).catch(() => {});
+    keyValue.beforeWrite = () => {};
+    const relaunched = await openOffice({ files, keyValue });
+    await new Promise((resolve) => setImmediate(resolve));
+    const { features, tracks, fences, sets } = await everythingOn(relaunched);
+    outcomes.add([features, tracks, fences, sets].map(({ length }) => length).join());
+  }
+  expect([...outcomes]).toEqual(['0,0,0,0', '1,1,1,1']);
+});

@@ -211,6 +211,18 @@ describe('a shapefile', () => {
     },
   );
 
+  test.each([
+    [3832, true],
+    [3349, false],
+  ])('names EPSG:%i only if the code is current', async (code, current) => {
+    const office = await officeWith([pointAt([170, 3])]);
+    const { bytes } = await office.send({
+      format: 'shp',
+      crs: crsFromCode(code, { lonLat: [170, 3] }),
+    });
+    expect(strFromU8(unzipSync(bytes)['Trees.prj']).includes('AUTHORITY')).toBe(current);
+  });
+
   test('says that it leaves photos behind', async () => {
     const office = await openOffice();
     await office.bring(culvertsKmz([{ name: 'A', at: [15, 61], photos: 2 }]));

@@ -1,4 +1,5 @@
 import type { Crs } from '@core/crs/crs';
+import { findSystem } from '@core/crs/table';
 
 const DEGREE = 'UNIT["Degree",0.0174532925199433]';
 
@@ -85,7 +86,9 @@ export function toPrj({ code, name, datum, unit, definition }: Crs): string | nu
   if (terms.axis || terms.nadgrids || unit === 'grad') return null;
 
   const [authority, number] = code?.split(':') ?? [];
-  const identity = code ? `,AUTHORITY["${authority}","${number}"]` : '';
+  // A withdrawn code stands for its replacement here, and for its old terms in some programs.
+  const identity =
+    code && !findSystem(code)?.deprecated ? `,AUTHORITY["${authority}","${number}"]` : '';
   const geographic =
     `DATUM[${quoted(DATUM_NAMES[datum] ?? datum)},SPHEROID[${quoted(datum)},${terms.a},${terms.rf ?? 0}]` +
     `${terms.towgs84 ? `,TOWGS84[${terms.towgs84}]` : ''}],` +
