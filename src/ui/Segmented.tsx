@@ -24,8 +24,8 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              // Longer labels get more room, so that large text does not break a word.
-              { flex: option.label.length + 5 },
+              // A longer word gets more room, so that large text does not break it.
+              { flex: 6 + Math.max(...option.label.split(' ').map(({ length }) => length)) },
               index > 0 && { borderLeftWidth: 1, borderColor: outline },
               on && { backgroundColor: tint },
             ]}

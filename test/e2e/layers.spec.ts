@@ -120,6 +120,14 @@ test('features are drawn with labels, and are tapped, added, edited and moved on
     await app.button('Type a coordinate').click();
     await app.field('Coordinate').fill(at(-2, 0.4).reverse().join(', '));
     await app.button('Place it there').click();
+    await expect(async () => {
+      const toast = await app.button('Undo').boundingBox();
+      const bar = await page.getByTestId('position-bar').boundingBox();
+      expect(bar.y - toast.y - toast.height, 'the toast sits just above the panel').toBeCloseTo(
+        8,
+        -1,
+      );
+    }).toPass({ timeout: 8000 });
     await app.button('Undo').click();
     await app.button('Move').click();
     await app.map.ready();

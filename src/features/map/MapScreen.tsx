@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useLivePosition } from '@features/gps/useLivePosition';
@@ -19,6 +20,9 @@ import { ScaleRule } from './ScaleRule';
 import { SheetTiles } from './SheetTiles';
 import { ToolParts } from './ToolParts';
 
+/** A tall panel scrolls rather than leave less of the map than this. */
+const LEAST_MAP_PT = 160;
+
 export function MapScreen() {
   const { mapView } = useApp();
   const [stage] = useState(createMapStage);
@@ -26,6 +30,7 @@ export function MapScreen() {
   const onPaper = useStore(mapView, ({ mapId }) => mapId !== null);
   const focused = useIsFocused();
   const scheme = useScheme();
+  const { top } = useSafeAreaInsets();
   useLivePosition({ heading: true });
   useEffect(() => mapView.close, [mapView]);
 
@@ -35,7 +40,7 @@ export function MapScreen() {
       <KeyboardAvoidingView behavior="padding" enabled={focused} style={styles.fill}>
         <View
           testID="map"
-          style={styles.map}
+          style={[styles.map, { minHeight: top + LEAST_MAP_PT }]}
           onLayout={({
             nativeEvent: {
               layout: { width, height },
@@ -60,6 +65,6 @@ export function MapScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  map: { flex: 1, minHeight: 160, overflow: 'hidden' },
+  map: { flex: 1, overflow: 'hidden' },
   overMap: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });
