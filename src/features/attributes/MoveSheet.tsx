@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Layer } from '@core/model/layer';
+import { useLayersFor } from '@features/layers/useFeatures';
 import { useApp } from '@features/shell/appContext';
 import type { Selection } from '@state/attributes/bulkEdits';
 import { Banner } from '@ui/Banner';
@@ -33,9 +34,7 @@ export function MoveSheet({
 }: Props) {
   const { layers, bulkEdits } = useApp();
   const all = useStore(layers, (state) => state.layers);
-  const others = Object.values(all).filter(
-    (each) => each.geometryType === geometryType && each.id !== id,
-  );
+  const others = useLayersFor(geometryType).filter((each) => each.id !== id);
   const [toId, setToId] = useState((others[0] ?? NEW_LAYER).id);
   const [name, setName] = useState('');
 

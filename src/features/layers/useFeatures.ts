@@ -2,7 +2,8 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Feature } from '@core/model/feature';
-import type { Layer } from '@core/model/layer';
+import type { GeometryType, Layer } from '@core/model/layer';
+import { isAnothers } from '@core/model/stamps';
 import { sortBy } from '@core/sortBy';
 import { naturalKey } from '@core/text/search';
 import { useApp } from '@features/shell/appContext';
@@ -39,4 +40,10 @@ export const useTally = (layerId: string) =>
 export function useLayers(): Layer[] {
   const layers = useStore(useApp().layers, (state) => state.layers);
   return useMemo(() => sortBy(Object.values(layers), ({ name }) => naturalKey(name)), [layers]);
+}
+
+/** The layers that the user can put a feature of this type into. */
+export function useLayersFor(type: GeometryType): Layer[] {
+  const userId = useStore(useApp().session, ({ user }) => user?.id ?? null);
+  return useLayers().filter((layer) => layer.geometryType === type && !isAnothers(layer, userId));
 }

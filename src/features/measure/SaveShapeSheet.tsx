@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { TYPE_NOUNS } from '@core/features/geometry';
 import { FIRST_LAYER_NAMES } from '@core/features/naming';
 import { requireName } from '@core/text/names';
+import { useLayersFor } from '@features/layers/useFeatures';
 import { useApp } from '@features/shell/appContext';
 import { Button } from '@ui/Button';
 import { SelectField } from '@ui/SelectField';
@@ -16,7 +17,7 @@ export function SaveShapeSheet({ closed, onClose }: { closed: boolean; onClose: 
   const type = closed ? 'polygon' : 'line';
   const all = useStore(layers, (state) => state.layers);
   const usual = layers.fitting(type) ?? { id: '', name: FIRST_LAYER_NAMES[type] };
-  const others = Object.values(all).filter((each) => each.geometryType === type && each !== usual);
+  const others = useLayersFor(type).filter((each) => each !== usual);
   const [layerId, setLayerId] = useState(usual.id);
   const [typed, setTyped] = useState<string>();
   const name = typed ?? layers.nextName(all[layerId] ?? usual);

@@ -5,7 +5,7 @@ import type { Draft } from '@core/model/draft';
 import type { Layer } from '@core/model/layer';
 import { capitalised } from '@features/layers/labels';
 import { NewLayerSheet } from '@features/layers/NewLayerSheet';
-import { useLayers } from '@features/layers/useFeatures';
+import { useLayersFor } from '@features/layers/useFeatures';
 import { useApp } from '@features/shell/appContext';
 import { SymbolMark, useCustomSymbol } from '@features/symbols/SymbolMark';
 import { SymbolPicker } from '@features/symbols/SymbolPicker';
@@ -19,7 +19,7 @@ import { Sheet } from '@ui/Sheet';
 export function DraftLayerAndSymbol({ draft, layer }: { draft: Draft; layer: Layer }) {
   const { drafts, notices } = useApp();
   const type = layer.geometryType;
-  const fitting = useLayers().filter(({ geometryType }) => geometryType === type);
+  const fitting = useLayersFor(type);
   const [sheet, setSheet] = useState<'layer' | 'symbol' | null>(null);
   const close = () => setSheet(null);
   const symbol = symbolOf(draft, layer);

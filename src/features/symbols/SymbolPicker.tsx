@@ -33,16 +33,16 @@ function Swatches({
         {label}
       </Text>
       <View role="radiogroup" aria-label={label} style={styles.swatches}>
-        {options.map((option) => (
+        {options.map(({ value: each, label: name }) => (
           <Touch
-            key={option.value}
+            key={each}
             role="radio"
-            aria-label={option.label}
-            aria-checked={option.value === value}
-            onPress={() => onChange(option.value)}
-            style={[styles.swatch, { borderColor: hairline }, option.value === value && chosen]}
+            aria-label={name}
+            aria-checked={each === value}
+            onPress={() => onChange(each)}
+            style={[styles.swatch, { borderColor: hairline }, each === value && chosen]}
           >
-            {draw(option.value)}
+            {draw(each)}
           </Touch>
         ))}
       </View>

@@ -17,11 +17,10 @@ import { colourOf } from './useTracks';
 
 type Step = 'menu' | 'rename' | 'colour' | 'export' | 'delete';
 
-const COLOURS = SYMBOL_COLOURS.map((option) => ({
-  ...option,
-  leading: (
-    <View style={{ width: 28, height: 6, borderRadius: 3, backgroundColor: option.value }} />
-  ),
+const COLOURS = SYMBOL_COLOURS.map(({ value, label }) => ({
+  value,
+  label,
+  leading: <View style={{ width: 28, height: 6, borderRadius: 3, backgroundColor: value }} />,
 }));
 
 interface Props {
