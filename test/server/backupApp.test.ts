@@ -10,7 +10,7 @@ import { symbolPath } from '@core/model/symbolSet';
 import { PHOTO_FOLDER } from '../../dev/backEnd/folderPhotos';
 import { FUNCTIONS_URL } from '../../dev/backEnd/project';
 import { backupOf } from '../../functions/src/backup/documents';
-import { newBackEnd, newUser, server } from './support';
+import { eventually, newBackEnd, newUser, server } from './support';
 import {
   launchPhone,
   phoneOf,
@@ -150,6 +150,28 @@ test('a bad photo holds up neither the other photos nor its own placemark, which
   ]);
   const { Bad, Good } = await one.work();
   expect(await other.work()).toEqual({ Good, Bad: { note: '', photos: [Bad.photos[1]] } });
+});
+
+test('a placemark saved during a long upload goes ahead of the photos that are left', async () => {
+  const user = await newUser();
+  const phone = await phoneOf(user);
+  await phone.addPoints(['One', 'Two', 'Three'], 1);
+  const { read } = phone.platform.files;
+  const itemsAtEachPhoto: number[] = [];
+  phone.platform.files.read = async (...range) => {
+    if (itemsAtEachPhoto.push((await storedItems(user)).length) === 1) {
+      await phone.features.add(
+        { geometry: { type: 'Point', coordinates: [1, 2] } },
+        (await phone.named('One')).layerId,
+      );
+      void phone.backup.runNow();
+    }
+    return read(...range);
+  };
+  phone.connect(true);
+  await eventually(() => expect(itemsAtEachPhoto).toHaveLength(3));
+  await phone.sync();
+  expect(itemsAtEachPhoto).toEqual([4, 5, 5]);
 });
 
 test('with a third of requests failing and a restart midway, 200 photos arrive exactly once, byte for byte', async () => {

@@ -26,6 +26,8 @@ export interface Link extends Stores {
   saveStanding: (change: Partial<Standing>) => Promise<void>;
   /** By the id of the file, or of the item where that is at fault. */
   setbacks: Map<string, Setback>;
+  /** Whether another run waits behind this one, with newer work. */
+  overtaken: () => boolean;
   /** Something has gone through. */
   progressed: (doing: 'restoring' | 'sending') => void;
 }

@@ -16,7 +16,10 @@ interface State {
   setbacks: Setback[];
 }
 
-type Connect = (run: Pick<Link, 'setbacks' | 'progressed'>, signal: AbortSignal) => Link | null;
+type Connect = (
+  run: Pick<Link, 'setbacks' | 'progressed' | 'overtaken'>,
+  signal: AbortSignal,
+) => Link | null;
 
 async function synchronise(link: Link): Promise<void> {
   await adoptOwnerless(link, link.as.userId);
@@ -64,7 +67,10 @@ export function createRunner(connect: Connect) {
 
   async function run(): Promise<void> {
     const { signal } = (stop = new AbortController());
-    const link = connect({ setbacks, progressed }, signal);
+    const link = connect(
+      { setbacks, progressed, overtaken: () => inTurn.pendingCount > 0 },
+      signal,
+    );
     if (!link) return;
     let failure: string | null = null;
     store.setState({ doing: 'checking' });

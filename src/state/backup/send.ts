@@ -145,7 +145,10 @@ async function sendFiles(link: Link, waiting: Waiting): Promise<void> {
         if (isNews && ++failures === MOST_FAILURES_IN_A_ROW) throw error;
       }
     }
-    if (sent) await deliver(link, [parcel]);
+    if (!sent) continue;
+    await deliver(link, [parcel]);
+    // The next run sends its records first, and then goes on with these files.
+    if (link.overtaken()) return;
   }
 }
 
