@@ -8,8 +8,7 @@ type Stamped = Pick<Layer, 'name' | 'updatedAt' | 'syncState'>;
 
 /** Whether taking the arrival in its place would lose work that only this phone has. */
 export const clashes = <Item extends Stamped>(held: Item, arrival: Item): boolean =>
-  (held.syncState === 'local' || isNewer(held, arrival)) &&
-  !isSame(held, arrival);
+  (held.syncState === 'local' || isNewer(held, arrival)) && !isSame(held, arrival);
 
 /** The arrival keeps the id, so nothing in the backup is overwritten; this phone's work gets a new one. */
 export const conflictingCopy = <Item extends Stamped>(held: Item, id: string): Item =>

@@ -17,7 +17,8 @@ export function BackupPrompts() {
   const [answeredFor, setAnsweredFor] = useState<string>();
   // Someone who signed in on the way to a purchase is left to finish it first.
   const atHome = useSegments()[0] === '(tabs)';
-  if (!atHome || !standing || standing.enabled !== null || answeredFor === standing.user.id) return null;
+  if (!atHome || !standing || standing.enabled !== null || answeredFor === standing.user.id)
+    return null;
 
   const answer = (enabled: boolean) => () => {
     setAnsweredFor(standing.user.id);

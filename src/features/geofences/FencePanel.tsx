@@ -91,7 +91,7 @@ export function FencePanel() {
         {error ?? HINTS[kind]}
       </Text>
       <Row>
-      {kind === 'polygon' && <AddPointButtons sketch={fenceDraft.sketch} />}
+        {kind === 'polygon' && <AddPointButtons sketch={fenceDraft.sketch} />}
         {kind !== 'polygon' && <RadiusField label={kind === 'circle' ? 'Radius' : 'Margin'} />}
         <Button large grow label={id === null ? 'Next' : 'Save'} busy={busy} onPress={submit} />
       </Row>
