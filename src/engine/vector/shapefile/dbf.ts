@@ -1,46 +1,41 @@
-import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
+import { decode, encodingExists } from '@vscode/iconv-lite-umd';
 
 import { viewOf } from '@core/exchange/bytes';
 
 import type { Cell, Column } from '../harvest';
 import { decodeText, toNumber } from '../text';
 
-/** Code pages by the language byte of a table that has no .cpg. */
-const LANGUAGE_PAGES: Record<number, number> = {
-  0x13: 932,
-  0x26: 866,
-  0x4d: 936,
-  0x4e: 949,
-  0x4f: 950,
-  0x50: 874,
-  0x65: 866,
-  0x78: 950,
-  0x79: 949,
-  0x7a: 936,
-  0x7b: 932,
-  0x7c: 874,
-  0x7d: 1255,
-  0x7e: 1256,
-  0xc8: 1250,
-  0xc9: 1251,
-  0xca: 1254,
-  0xcb: 1253,
-  0xcc: 1257,
-};
-const PAGE_LABELS: Record<string, string> = {
-  866: 'ibm866',
-  932: 'shift_jis',
-  936: 'gbk',
-  949: 'euc-kr',
-  950: 'big5',
-  65001: 'utf-8',
+/** The language bytes that stand for each code page, in a table that has no .cpg. */
+const LANGUAGES: Record<string, number[]> = {
+  437: [0x01, 0x09, 0x0b, 0x0d, 0x0f, 0x11, 0x15, 0x18, 0x19, 0x1b],
+  737: [0x6a],
+  850: [0x02, 0x0a, 0x0e, 0x10, 0x12, 0x14, 0x16, 0x1a, 0x1d, 0x25, 0x37],
+  852: [0x1f, 0x22, 0x23, 0x40, 0x64],
+  857: [0x6b],
+  860: [0x24],
+  861: [0x67],
+  863: [0x1c, 0x6c],
+  865: [0x08, 0x17, 0x66],
+  866: [0x26, 0x65],
+  874: [0x50, 0x7c],
+  932: [0x13, 0x7b],
+  936: [0x4d, 0x7a],
+  949: [0x4e, 0x79],
+  950: [0x4f, 0x78],
+  1250: [0xc8],
+  1251: [0xc9],
+  1253: [0xcb],
+  1254: [0xca],
+  1255: [0x7d],
+  1256: [0x7e],
+  1257: [0xcc],
 };
 
-/** Esri writes "ANSI 1250", "1252" or "88591" where the web has other names. */
-function encodingOf(codePage: string): string | null {
-  const [, iso, page = ''] = /8859\D?(\d+)|(\d+)/.exec(codePage) ?? [];
-  const label = iso ? `iso-8859-${iso}` : (PAGE_LABELS[page] ?? `windows-${page}`);
-  return normalizeEncoding(codePage) ?? normalizeEncoding(label);
+/** Beside the usual names, Esri writes "ANSI 1250" and "88591". */
+function decoderFor(codePage = ''): (bytes: Uint8Array) => string {
+  const [, iso, page = ''] = /8859\D?(\d+)|(\d{3,})/.exec(codePage) ?? [];
+  const encoding = [codePage, iso ? `iso-8859-${iso}` : `cp${page}`].find(encodingExists);
+  return encoding && !/utf-?8/i.test(encoding) ? (bytes) => decode(bytes, encoding) : decodeText;
 }
 
 function numberCell(text: string): Cell {
@@ -65,8 +60,9 @@ export function openDbf(bytes: Uint8Array, codePage: string | undefined) {
   const [headerBytes, recordBytes] = [view.getUint16(8, true), view.getUint16(10, true)];
   if (headerBytes + count * Math.max(recordBytes, 1) > bytes.length + 1)
     throw new RangeError('short .dbf');
-  const encoding = encodingOf(codePage ?? String(LANGUAGE_PAGES[view.getUint8(29)]));
-  const decoder = encoding ? new TextDecoder(encoding) : { decode: decodeText };
+  const [languagePage] =
+    Object.entries(LANGUAGES).find(([, ids]) => ids.includes(view.getUint8(29))) ?? [];
+  const toText = decoderFor(codePage ?? languagePage);
   // Slices of one string are far quicker than a decoder's call for each plain ASCII value.
   const ascii = new TextDecoder('latin1').decode(bytes);
 
@@ -76,7 +72,7 @@ export function openDbf(bytes: Uint8Array, codePage: string | undefined) {
     const text = ascii.slice(start, end);
     if (!/[^ -~]/.test(text)) return text.trimStart();
     const zero = text.indexOf('\0');
-    return decoder.decode(bytes.subarray(start, zero < 0 ? end : start + zero)).trim();
+    return toText(bytes.subarray(start, zero < 0 ? end : start + zero)).trim();
   }
 
   const fields: { column: Column; offset: number; width: number; read(text: string): Cell }[] = [];
