@@ -102,7 +102,9 @@ export function createPages(vault: Vault) {
     plan,
     get: (id: string) => located.get(id)?.feature,
     /** Those that have been read, in the order that they were added. */
-    list: (layerId: string) => pagesOf(layerId).flatMap((page) => page.features ?? []),
+    // `concat` copies a page at a time, where `flatMap` visits each feature after every edit.
+    list: (layerId: string) =>
+      ([] as Feature[]).concat(...pagesOf(layerId).map((page) => page.features ?? [])),
     layerIds: () =>
       new Set(vault.names(PAGE).map((name) => name.slice(PAGE.length, name.lastIndexOf('/')))),
     /** Reads one more page of a layer. False when none was left. */
