@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
 
+import { formatCoordinate, hasGrid, type Notation } from '@core/coordinates/format';
 import type { ExportFeature, ExportLayer } from '@core/exchange/write/bundle';
 import { attributeOf, attributeText } from '@core/features/attributes';
 import { anchorOf, TYPE_NOUNS } from '@core/features/geometry';
 import { geometryAreaM2, geometryLengthM } from '@core/geo/measure';
-import type { LonLat } from '@core/geo/types';
 import type { Photo } from '@core/model/photo';
 import type { Units } from '@core/model/settings';
 import { qualityName } from '@core/position/fix';
@@ -24,7 +24,7 @@ export interface Report {
   sheet?: { name: string; picture: string };
   pictures: Map<Photo, string>;
   units: Units;
-  formatPosition(at: LonLat): string;
+  notation: Notation;
   marginPt: number;
 }
 
@@ -44,13 +44,16 @@ function table(facts: Fact[]): string {
   return `<table>${rows.join('')}</table>`;
 }
 
-function factsOf(feature: ExportFeature, { layer, units, formatPosition }: Report): Fact[] {
+function factsOf(feature: ExportFeature, { layer, units, notation }: Report): Fact[] {
   const { geometry, accuracyM, averagedFixes, positionSource, fixQuality } = feature;
   const type = layer.geometryType;
   const heightM = geometry.type === 'Point' ? geometry.coordinates[2] : undefined;
   const accuracy = accuracyM === undefined ? 'Not recorded' : formatAccuracy(accuracyM);
   return [
-    [geometry.type === 'Point' ? 'Position' : 'Middle', formatPosition(anchorOf(geometry))],
+    [
+      geometry.type === 'Point' ? 'Position' : 'Middle',
+      formatCoordinate(anchorOf(geometry), notation),
+    ],
     ['Height', heightM !== undefined && formatHeight(heightM, units)],
     ['Area', type === 'polygon' && formatArea(geometryAreaM2(geometry), units)],
     [
@@ -82,15 +85,21 @@ function section(feature: ExportFeature, number: number, report: Report): string
   );
 }
 
+/** The reader does not have the map, and its eastings and northings mean nothing without its grid. */
+const systemNote = ({ format, crs }: Notation) =>
+  format === 'grid' && hasGrid(crs)
+    ? `Positions are in the grid ${[crs.name, crs.code].filter(Boolean).join(', ')}.`
+    : 'Positions are on WGS 84 unless they name another datum.';
+
 /** An overview with numbered features, then each feature, as one page for the printer. */
 export function reportHtml(report: Report): string {
-  const { layer, view, sheet, pictures, units, marginPt } = report;
+  const { layer, view, sheet, pictures, units, notation, marginPt } = report;
   const aside = [
     formatCount(layer.features.length, TYPE_NOUNS[layer.geometryType]),
     pictures.size && formatCount(pictures.size, 'photo'),
     dayjs().format('D MMMM YYYY'),
   ];
-  const source = `${sheet ? `Map: ${sheet.name}. ` : ''}Positions are on WGS 84 unless they name another datum.`;
+  const source = `${sheet ? `Map: ${sheet.name}. ` : ''}${systemNote(notation)}`;
   return [
     '<!doctype html><html lang="en"><meta charset="utf-8">',
     `<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">`,

@@ -42,7 +42,7 @@ export async function writeReport(
   if (!layer || !bbox || layer.features.length > MOST_FEATURES || photos.length > MOST_PHOTOS) {
     throw new UserError(
       `A report holds up to ${MOST_FEATURES} features and ${formatNumber(MOST_PHOTOS)} photos. ` +
-        'Select some in the layer, then export those.',
+        'Select some in the layer’s table (Pro), then export those.',
     );
   }
 
@@ -66,7 +66,7 @@ export async function writeReport(
     view,
     pictures: new Map<Photo, string>(),
     units: settings.getState().units,
-    formatPosition: coordinates.format,
+    notation: coordinates.getState(),
     marginPt: paper.marginPt,
   };
 
