@@ -95,6 +95,13 @@ test('only the invited address, once proved, can take a seat', async () => {
   }
 });
 
+test('an unproved address cannot start an organisation, to invite in its name or leave its owner one', async () => {
+  const { call } = await newUser({ emailVerified: false });
+  await expect(call(calls.createOrganisation, { name: 'North Survey' })).rejects.toThrow(
+    /Confirm your address/,
+  );
+});
+
 test('only the admin manages, only members read, and starting one gives no seat', async () => {
   const { boss, hire } = await newFirm(2);
   const [member, stranger, rival] = [await hire(), await newUser(), (await newFirm(0)).boss];

@@ -12,6 +12,7 @@ import {
   removeStaff,
 } from '@core/api/organisations';
 
+import type { Caller } from '../http/caller';
 import { DAY_MS, withinRate } from '../http/rateLimit';
 import { route } from '../http/route';
 import type { Server } from '../server';
@@ -46,6 +47,12 @@ async function describe(server: Server, read: ReadOrganisation, to: string): Pro
   return { id: read.id, name, role, seats, members: memberIds.length, revision };
 }
 
+/** Anyone could have registered an address that has not been proved. */
+function requireProved({ emailVerified }: Caller): void {
+  if (emailVerified) return;
+  throw new ApiError('forbidden', 'Confirm your address first: sign in with a one-time code.');
+}
+
 const done = () => ({});
 
 export const staffRoutes = [
@@ -58,17 +65,16 @@ export const staffRoutes = [
     };
   }),
 
-  route(createOrganisation, ({ name }, context) =>
-    foundOrganisation(context, context.caller, name).then(done),
-  ),
+  route(createOrganisation, ({ name }, context) => {
+    requireProved(context.caller);
+    return foundOrganisation(context, context.caller, name).then(done);
+  }),
 
   route(leaveOrganisation, (_, context) => leave(context, context.caller.id).then(done)),
 
   route(answerInvitation, async ({ organisationId, accept }, context) => {
     const { db, caller } = context;
-    if (!caller.emailVerified) {
-      throw new ApiError('forbidden', 'Confirm your address first: sign in with a one-time code.');
-    }
+    requireProved(caller);
     if (accept) await acceptInvitation(context, caller, organisationId);
     else await invitationTo(db, organisationId, caller.email).delete();
     return {};
