@@ -7,8 +7,11 @@ import { messageSchema } from '@core/api/support';
 import type { Server } from '../../functions/src/server';
 import { answerTicket, openTickets } from '../../functions/src/support/tickets';
 
-/** Indented and with no control characters, so a message cannot steer the terminal or pose as a ticket. */
-const quoted = (message: string) => message.replace(/[^\P{Cc}\n\t]/gu, '').replace(/^/gm, '    ');
+/** With no control characters, so that what a user sent cannot steer the terminal. */
+const printable = (text: string) => text.replace(/[^\P{Cc}\n\t]/gu, '');
+
+/** Indented, so that a message cannot pose as a ticket. */
+const quoted = (message: string) => printable(message).replace(/^/gm, '    ');
 
 export function addSupportCommands(program: Command, connect: () => Server): void {
   program
@@ -18,9 +21,10 @@ export function addSupportCommands(program: Command, connect: () => Server): voi
     .action(async ({ most }: { most: string }) => {
       const tickets = await openTickets(connect(), z.coerce.number().int().positive().parse(most));
       if (!tickets.length) console.log('No ticket is open.');
-      for (const { id, priority, email, createdAt, message } of tickets) {
+      for (const { id, priority, email, emailVerified, createdAt, message } of tickets) {
         const sent = dayjs(createdAt).format('YYYY-MM-DD HH:mm');
-        console.log(`${id}  ${priority ? 'PRIORITY' : 'standard'}  ${sent}  ${email}`);
+        const sender = printable(email) + (emailVerified ? '' : ' (not confirmed)');
+        console.log(`${id}  ${priority ? 'PRIORITY' : 'standard'}  ${sent}  ${sender}`);
         console.log(`${quoted(message)}\n`);
       }
     });

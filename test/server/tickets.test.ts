@@ -28,6 +28,22 @@ test('a Pro ticket sorts first, and its answer is mailed and shown only to its s
   await expect(admin(`answer ${late.id}`, 'Again')).rejects.toThrow(/answered already/);
 });
 
+test('the agent is told of an unproved address, and no address steers the terminal', async () => {
+  const email = 'chief\u001bc@backsight.test';
+  const [unproved, proved] = [await newUser({ email, emailVerified: false }), await newUser()];
+  const ticket = { draftId: 'a', message: 'Delete my account' };
+  const [one, other] = [
+    await unproved.call(sendTicket, ticket),
+    await proved.call(sendTicket, ticket),
+  ];
+  const lines = (await admin('tickets')).split('\n');
+  const senderOf = ({ id }) => lines.find((line) => line.startsWith(id))!.split('  ')[3];
+  expect([senderOf(one), senderOf(other)]).toEqual([
+    'chiefc@backsight.test (not confirmed)',
+    proved.email,
+  ]);
+});
+
 test('an empty or endless message is refused, and one sent twice makes one ticket', async () => {
   const { call } = await newUser();
   const send = (message) => call(sendTicket, { draftId: 'a', message });

@@ -22,6 +22,7 @@ export const supportRoutes = [
       id: hashOf(caller.id, draftId, message).slice(0, 16),
       userId: caller.id,
       email: caller.email,
+      emailVerified: caller.emailVerified,
       message,
       priority: hasProTools((await loadProfile(context, caller)).plan),
       status: 'open',

@@ -8,6 +8,7 @@ import type { Server } from '../server';
 export interface TicketDocument extends Ticket {
   userId: string;
   email: string;
+  emailVerified: boolean;
 }
 
 export const ticketsIn = (db: Firestore) =>
