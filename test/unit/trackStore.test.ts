@@ -139,5 +139,9 @@ test('opens what version 1 stored', async () => {
     antennaHeightM: 1.8,
     receiver: { name: 'Rover' },
   });
+  expect(app.following.getState()).toMatchObject({
+    name: 'Ridge walk',
+    route: { line: sample['following/0'].data },
+  });
   expect(app.toasts()).toEqual([]);
 });
