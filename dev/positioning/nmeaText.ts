@@ -23,7 +23,7 @@ interface Instant {
 }
 
 /** What a survey receiver sends for one instant. */
-export function nmeaEpoch(instant: Instant): string {
+export function sentencesAt(instant: Instant): string {
   const { at, time, quality = 1, heightM = 0, speedMps = 0, accuracyM } = instant;
   const iso = new Date(time).toISOString();
   const clock = iso.slice(11, 22).replaceAll(':', '');

@@ -4,7 +4,7 @@ import { type Bluetooth, BLUETOOTH_PROBLEMS } from '@platform/positioning';
 import { watchKnob } from '../browser/watchKnob';
 import { groundHeightM, strayFrom } from './ground';
 import { gps, receiver } from './knobs';
-import { nmeaEpoch } from './nmeaText';
+import { sentencesAt } from './nmeaText';
 
 const PIECE_BYTES = 20;
 const ACCURACY_M: Record<number, number> = { 2: 0.6, 4: 0.02, 5: 0.25 };
@@ -18,7 +18,7 @@ function epochNow(): Uint8Array {
   const { at, speedMps } = gps.getState();
   const { quality, gst } = receiver.getState();
   const accuracyM = ACCURACY_M[quality] ?? 2;
-  const text = nmeaEpoch({
+  const text = sentencesAt({
     at: strayFrom(at, accuracyM),
     time: Date.now(),
     heightM: groundHeightM(at),

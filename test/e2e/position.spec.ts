@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
-import { lineLengthM } from '@core/geo/measure';
+import { pathLengthM } from '@core/geo/measure';
 import { travel } from '@core/geo/sphere';
 
 import { PRACTICE_CENTRE as HERE } from '../../dev/practice/place';
@@ -51,7 +51,7 @@ test('acceptance 4: a 200 m walk in airplane mode is saved within 5% and exports
   expect(gpx).toMatchObject({ version: '1.1', xmlns: 'http://www.topografix.com/GPX/1/1' });
   const points = gpx.trk.trkseg.trkpt;
   expect(points[0]).toMatchObject({ ele: expect.any(Number), time: expect.stringMatching(/Z$/) });
-  expect(Math.abs(lineLengthM(points.map(({ lon, lat }) => [+lon, +lat])) - 200)).toBeLessThan(10);
+  expect(Math.abs(pathLengthM(points.map(({ lon, lat }) => [+lon, +lat])) - 200)).toBeLessThan(10);
 });
 
 test('a boundary walk outlives a kill, is followed back, and becomes an area', async ({

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { circleRing } from '@core/geo/circle';
+import { ringAround } from '@core/geo/circle';
 
 import { culverts, importCulverts } from '../fixtures/field/culverts';
 import sample from '../fixtures/stored/v1/field-data.json';
@@ -59,7 +59,7 @@ test('a polygon beyond Android’s 2 MB, with a hole and heights, comes back exa
   ]);
   const geometry = {
     type: 'MultiPolygon',
-    coordinates: [[[...outer, outer[0]], circleRing([7, 46], 50)]],
+    coordinates: [[[...outer, outer[0]], ringAround([7, 46], 50)]],
   };
   // Long enough that a surrogate pair must lie across a cut, whichever way the text is aligned.
   const note = `${'🌲'.repeat(160_000)}"${'🌲'.repeat(160_000)}`;

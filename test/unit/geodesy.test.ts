@@ -5,7 +5,7 @@ import { formatMgrs } from '@core/coordinates/mgrs';
 import { readCoordinate } from '@core/coordinates/read';
 import { fromUtm, toUtm } from '@core/coordinates/utm';
 import { declinationDeg } from '@core/geo/declination';
-import { lineLengthM, ringAreaM2 } from '@core/geo/measure';
+import { pathLengthM, ringAreaM2 } from '@core/geo/measure';
 import { distanceM } from '@core/geo/sphere';
 
 const YEAR_MS = 365 * 86_400_000;
@@ -41,7 +41,7 @@ describe.each(files)('against %s', (file) => {
     for (const { ring, areaM2, haversinePerimeterM } of polygons) {
       expect(ringAreaM2(ring) / areaM2).toBeCloseTo(1, 4);
       if (haversinePerimeterM)
-        expect(lineLengthM([...ring, ring[0]])).toBeCloseTo(haversinePerimeterM, 3);
+        expect(pathLengthM([...ring, ring[0]])).toBeCloseTo(haversinePerimeterM, 3);
     }
   });
 

@@ -1,6 +1,6 @@
 import { PlanError } from '@core/plans';
 
-import { nmeaEpoch } from '../../dev/positioning/nmeaText';
+import { sentencesAt } from '../../dev/positioning/nmeaText';
 import { placeAt, START } from '../fixtures/tracks/walks';
 import { holdTheClock, launchWalker, settle } from '../support/walker';
 
@@ -71,7 +71,7 @@ async function withReceiver() {
           heightM: 102,
           accuracyM: 0.02,
         };
-        if (quality !== undefined) app.gps.sendNmea(nmeaEpoch({ ...instant, quality }));
+        if (quality !== undefined) app.gps.sendNmea(sentencesAt({ ...instant, quality }));
         app.platform.sendFix({ at: placeAt(9) });
         await settle();
       }

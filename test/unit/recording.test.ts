@@ -1,4 +1,4 @@
-import { lineLengthM } from '@core/geo/measure';
+import { pathLengthM } from '@core/geo/measure';
 import { placeOf } from '@core/model/track';
 
 import { noisyWalk, PATHS, placeAt } from '../fixtures/tracks/walks';
@@ -117,7 +117,7 @@ test.each([1.4, 0.8])(
       jest.advanceTimersByTime(600_000);
       await app.gps.sendBatch(fixes);
       const { distanceM, segments } = await finished(app);
-      expect(Math.abs(lineLengthM(segments[0].map(placeOf)) / distanceM - 1)).toBeLessThan(0.05);
+      expect(Math.abs(pathLengthM(segments[0].map(placeOf)) / distanceM - 1)).toBeLessThan(0.05);
     }
   },
 );

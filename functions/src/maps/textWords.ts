@@ -1,4 +1,4 @@
-import { foldText } from '@core/text/search';
+import { searchSpelling } from '@core/text/search';
 
 /** Letters that are not a plain one with an accent, as people type them without the key. */
 const PLAIN: Record<string, string> = {
@@ -17,7 +17,7 @@ export const APOSTROPHES = /['’‘`´ʻʼ·]/g;
 
 /** The words of a text as searches compare them: "O’Farrell St, 09th" gives ofarrell, st, 9th. */
 export const wordsOf = (text: string): string[] =>
-  foldText(text)
+  searchSpelling(text)
     .replace(APOSTROPHES, '')
     .replace(/[^ -~]/g, (letter) => PLAIN[letter] ?? letter)
     .replace(/\b0+(?=\d)/g, '')

@@ -3,13 +3,13 @@ import { searchFeatures } from '@core/features/search';
 import type { AttributeValue, Feature } from '@core/model/feature';
 import type { Field } from '@core/model/layer';
 import { forEachPaced, pacer } from '@core/pace';
-import { foldText, naturalKey } from '@core/text/search';
+import { searchSpelling, naturalKey } from '@core/text/search';
 
 import type { Column } from './columns';
 
 type Value = AttributeValue | undefined;
 
-const folded = (value: Value) => foldText(attributeText(value));
+const folded = (value: Value) => searchSpelling(attributeText(value));
 const below = (one: Value, other: Value) => one !== undefined && other !== undefined && one < other;
 const above = (one: Value, other: Value) => below(other, one);
 

@@ -1,5 +1,5 @@
 import type { Crs } from '@core/crs/crs';
-import { distanceToBboxM } from '@core/geo/bbox';
+import { gapToBboxM } from '@core/geo/bbox';
 import { distanceM } from '@core/geo/sphere';
 import type { Bbox, LonLat } from '@core/geo/types';
 import type { CoordinateFormat } from '@core/model/settings';
@@ -25,8 +25,7 @@ export interface Candidate {
 const NEAR_M = 200_000;
 
 export const isNear = (at: LonLat, { sheet, here }: Surroundings, withinM = NEAR_M): boolean =>
-  (!!sheet && distanceToBboxM(sheet.bbox, at) < withinM) ||
-  (!!here && distanceM(here, at) < withinM);
+  (!!sheet && gapToBboxM(sheet.bbox, at) < withinM) || (!!here && distanceM(here, at) < withinM);
 
 /** Those that pass the test, or all of them if none does. */
 export function preferring<Item>(items: Item[], test: (item: Item) => boolean): Item[] {

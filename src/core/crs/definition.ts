@@ -1,4 +1,4 @@
-import { bboxCentre, distanceToBboxM } from '@core/geo/bbox';
+import { bboxCentre, gapToBboxM } from '@core/geo/bbox';
 import type { Bbox, LonLat } from '@core/geo/types';
 
 import type { Crs, XY } from './crs';
@@ -72,7 +72,7 @@ export function completeCrs(definition: Definition, where?: Where): Crs {
     ? given
     : definition.area && bboxCentre(definition.area);
   if (!place) return first;
-  const distances = shifts.map(({ area }) => (area ? distanceToBboxM(area, place) : 0));
+  const distances = shifts.map(({ area }) => (area ? gapToBboxM(area, place) : 0));
   const awayM = Math.min(...distances);
   const shift = shifts[distances.indexOf(awayM)];
   return withShift(definition, shift && awayM ? { values: shift.values } : shift);

@@ -1,4 +1,4 @@
-import { distanceToBboxM } from '@core/geo/bbox';
+import { gapToBboxM } from '@core/geo/bbox';
 import { distanceM } from '@core/geo/sphere';
 import type { LonLat } from '@core/geo/types';
 import { sortBy } from '@core/sortBy';
@@ -47,7 +47,7 @@ function landingIn(system: System, [left, low, right, high]: Extent): Landing | 
   return {
     centre,
     corners: corners.map((corner) => (Number.isNaN(corner[0]) ? centre : corner)),
-    inArea: distanceToBboxM(system.area, centre) < AREA_MARGIN_M,
+    inArea: gapToBboxM(system.area, centre) < AREA_MARGIN_M,
   };
 }
 
@@ -62,7 +62,7 @@ function likelySystems(extent: Extent, near: LonLat | undefined): System[] {
     return (
       !deprecated &&
       (projection === GEOGRAPHIC) === inDegrees &&
-      distanceToBboxM(area, around) < NEARBY_M
+      gapToBboxM(area, around) < NEARBY_M
     );
   });
   // A datum moves the data too little to matter here, so each grid is tried once.
@@ -71,7 +71,7 @@ function likelySystems(extent: Extent, near: LonLat | undefined): System[] {
     const grid = system.projection + system.unit.name;
     if (!centres.has(grid)) centres.set(grid, landingIn(system, extent)?.centre);
     const centre = centres.get(grid);
-    if (!centre || distanceToBboxM(system.area, centre) > AREA_MARGIN_M) return [];
+    if (!centre || gapToBboxM(system.area, centre) > AREA_MARGIN_M) return [];
     const awayM = inDegrees ? 0 : distanceM(centre, around);
     // A system for the whole world holds any numbers, which is no sign that it is the right one.
     return awayM < 4 * NEARBY_M

@@ -1,13 +1,13 @@
-import { distanceToBboxM } from '@core/geo/bbox';
+import { gapToBboxM } from '@core/geo/bbox';
 import type { LonLat } from '@core/geo/types';
-import { foldText } from '@core/text/search';
+import { searchSpelling } from '@core/text/search';
 
 import { shortYears } from './names';
 import { allSystems, findSystem, type System } from './table';
 
 /** Lower-case words with digits split from letters, so that "wgs84 utm10n" finds "WGS 84 / UTM zone 10N". */
 const wordsOf = (text: string): string[] =>
-  foldText(shortYears(text))
+  searchSpelling(shortYears(text))
     .replace(/state.?plane|\b(epsg|esri)\b/g, '')
     .match(/[a-z]+|\d+/g) ?? [];
 
@@ -33,7 +33,7 @@ export function searchSystems(query: string, near?: LonLat): System[] {
     .map(({ system, words }) => ({
       system,
       whole: wanted.filter((word) => words.includes(` ${word} `)).length,
-      awayM: near ? distanceToBboxM(system.area, near) : 0,
+      awayM: near ? gapToBboxM(system.area, near) : 0,
     }))
     .sort(
       (a, b) =>

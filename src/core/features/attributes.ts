@@ -4,7 +4,7 @@ import customParseFormat from 'dayjs/plugin/customParseFormat';
 import { UserError } from '@core/errors';
 import type { AttributeValue, Feature } from '@core/model/feature';
 import type { Field } from '@core/model/layer';
-import { foldText } from '@core/text/search';
+import { searchSpelling } from '@core/text/search';
 import { requireNumber } from '@core/units/number';
 
 dayjs.extend(customParseFormat);
@@ -47,7 +47,7 @@ export function readAttribute(
   if (type === 'number') return requireNumber(text);
   if (type === 'date') return readDate(text);
   if (type === 'text' || options.includes(text)) return text;
-  const option = options.find((each) => foldText(each.trim()) === foldText(text));
+  const option = options.find((each) => searchSpelling(each.trim()) === searchSpelling(text));
   if (option === undefined) throw new UserError(`“${text}” is not one of the choices.`);
   return option;
 }

@@ -47,7 +47,7 @@ function candidates(features: readonly Feature[], [lon, lat]: LonLat, withinM: n
 }
 
 /** The nearest point is found on a plane laid at `at`, which is exact enough for what is close. */
-export function edgeDistanceM(geometry: Geometry, at: LonLat): number {
+export function gapToOutlineM(geometry: Geometry, at: LonLat): number {
   if (geometry.type === 'Point') return distanceM(at, lonLatOf(geometry.coordinates));
   const joined = geometryTypeOf(geometry) !== 'point';
   const { toOffset } = planeAt(at);
@@ -70,7 +70,7 @@ export function nearby({ settled, outdated, recent }: Contents, at: LonLat, with
     .concat(recent.flatMap((run) => candidates(run, at, withinM)))
     .map((feature): Nearby => {
       const { geometry } = feature;
-      const edgeM = edgeDistanceM(geometry, at);
+      const edgeM = gapToOutlineM(geometry, at);
       const isArea = geometry.type === 'Polygon' || geometry.type === 'MultiPolygon';
       return {
         feature,

@@ -30,7 +30,7 @@ export function bboxContains(bbox: Bbox, point: LonLat): boolean {
 }
 
 /** Zero inside the box. */
-export function distanceToBboxM(bbox: Bbox, point: LonLat): number {
+export function gapToBboxM(bbox: Bbox, point: LonLat): number {
   const { from, nearest } = nearestInBbox(bbox, point);
   return distanceM(from, nearest);
 }

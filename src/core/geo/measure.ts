@@ -8,7 +8,7 @@ const sum = <Item>(items: readonly Item[], sizeOf: (item: Item, index: number) =
   items.reduce((total, item, index) => total + sizeOf(item, index), 0);
 
 /** Haversine length; heights are left out. */
-export const lineLengthM = (points: readonly Position[]): number =>
+export const pathLengthM = (points: readonly Position[]): number =>
   sum(points, (point, index) => distanceM((points[index - 1] ?? point) as LonLat, point as LonLat));
 
 /** The area inside a ring of geodesics on WGS 84, closed or not and wound either way. */
@@ -25,12 +25,12 @@ const areaLessHoles = (rings: Position[][]) =>
 export function geometryLengthM(geometry: Geometry): number {
   switch (geometry.type) {
     case 'LineString':
-      return lineLengthM(geometry.coordinates);
+      return pathLengthM(geometry.coordinates);
     case 'MultiLineString':
     case 'Polygon':
-      return sum(geometry.coordinates, lineLengthM);
+      return sum(geometry.coordinates, pathLengthM);
     case 'MultiPolygon':
-      return sum(geometry.coordinates.flat(), lineLengthM);
+      return sum(geometry.coordinates.flat(), pathLengthM);
     case 'GeometryCollection':
       return sum(geometry.geometries, geometryLengthM);
     default:

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { wrap180 } from './angles';
-import { bboxCentre, bboxContains, distanceToBboxM } from './bbox';
+import { bboxCentre, bboxContains, gapToBboxM } from './bbox';
 import { bearingDeg, distanceM, travel } from './sphere';
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
@@ -38,5 +38,5 @@ test('a box across the antimeridian holds both of its sides and not the rest of 
     false,
   ]);
   expect(bboxCentre(fiji)).toEqual([179.5, -17.5]);
-  expect(distanceToBboxM(fiji, [-179, -15])).toBeCloseTo(111_195.08, 2);
+  expect(gapToBboxM(fiji, [-179, -15])).toBeCloseTo(111_195.08, 2);
 });

@@ -1,9 +1,9 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
 import { bboxOf } from '@core/features/geometry';
-import { edgeDistanceM } from '@core/features/nearby';
+import { gapToOutlineM } from '@core/features/nearby';
 import { nearestTurn } from '@core/geo/angles';
-import { bboxCentre, distanceToBboxM } from '@core/geo/bbox';
+import { bboxCentre, gapToBboxM } from '@core/geo/bbox';
 import { geometryAreaM2, geometryLengthM } from '@core/geo/measure';
 import type { Bbox, LonLat } from '@core/geo/types';
 import type { Geometry } from '@core/model/feature';
@@ -45,9 +45,9 @@ function outlineOf(geometry: Geometry): Outline {
 /** Metres inside the fence's edge, negative outside. Beyond `exactM` outside it is only rough. */
 export function depthM({ geometry, radiusM }: FenceShape, at: LonLat, exactM: number): number {
   const { bbox, holds } = outlineOf(geometry);
-  const atLeastM = distanceToBboxM(bbox, at);
+  const atLeastM = gapToBboxM(bbox, at);
   if (atLeastM > 2 * (radiusM + exactM)) return radiusM - atLeastM;
-  return radiusM + (holds(at) ? 1 : -1) * edgeDistanceM(geometry, at);
+  return radiusM + (holds(at) ? 1 : -1) * gapToOutlineM(geometry, at);
 }
 
 /**

@@ -1,6 +1,6 @@
 import { UserError } from '@core/errors';
 import { bboxOf, geometryTypeOf, vertexCount } from '@core/features/geometry';
-import { circleRing } from '@core/geo/circle';
+import { ringAround } from '@core/geo/circle';
 import type { Bbox } from '@core/geo/types';
 import type { FenceShape, Geofence } from '@core/model/geofence';
 import { hasProTools, type Plan, PlanError, PLANS, requireProTool } from '@core/plans';
@@ -18,7 +18,7 @@ export const isWatched = ({ active, scope, mapId }: Geofence, lastMapId: string 
 
 export function fenceBbox({ geometry, radiusM }: FenceShape): Bbox {
   const [west, south, east, north] = bboxOf(geometry);
-  const corners = [circleRing([west, south], radiusM), circleRing([east, north], radiusM)];
+  const corners = [ringAround([west, south], radiusM), ringAround([east, north], radiusM)];
   return bboxOf({ type: 'MultiLineString', coordinates: corners });
 }
 

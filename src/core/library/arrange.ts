@@ -1,4 +1,4 @@
-import { distanceToBboxM } from '@core/geo/bbox';
+import { gapToBboxM } from '@core/geo/bbox';
 import type { LonLat } from '@core/geo/types';
 import type { MapDoc } from '@core/model/mapDoc';
 import { sortBy } from '@core/sortBy';
@@ -16,7 +16,7 @@ export interface Arrangement {
 
 /** Infinite for a map that lies nowhere in particular. */
 export const distanceToMapM = (map: MapDoc, here: LonLat): number =>
-  map.frames.reduce((least, { bbox }) => Math.min(least, distanceToBboxM(bbox, here)), Infinity);
+  map.frames.reduce((least, { bbox }) => Math.min(least, gapToBboxM(bbox, here)), Infinity);
 
 export function arrangeMaps(
   maps: readonly MapDoc[],

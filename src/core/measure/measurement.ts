@@ -1,5 +1,5 @@
 import { crossesItself } from '@core/geo/crossing';
-import { lineLengthM, ringAreaM2 } from '@core/geo/measure';
+import { pathLengthM, ringAreaM2 } from '@core/geo/measure';
 
 import { isArea, outlineOf, type Shape } from './shape';
 
@@ -12,7 +12,7 @@ export function measureShape(shape: Shape) {
   const crossed = isArea(shape) && crossesItself(shape.vertices);
   return {
     crossed,
-    lengthM: shape.vertices.length >= 2 ? lineLengthM(outlineOf(shape)) : null,
+    lengthM: shape.vertices.length >= 2 ? pathLengthM(outlineOf(shape)) : null,
     areaM2: isArea(shape) && !crossed ? ringAreaM2(shape.vertices) : null,
   };
 }

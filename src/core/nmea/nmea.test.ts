@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { nmeaEpoch, nmeaLine } from '../../../dev/positioning/nmeaText';
+import { sentencesAt, nmeaLine } from '../../../dev/positioning/nmeaText';
 import { createEpochMerger, type Epoch } from './epochs';
 import { createNmeaReader } from './stream';
 
@@ -61,7 +61,7 @@ describe('the reader', () => {
   });
 
   test('gives the same sentences however they are cut up, and whatever lies between them', () => {
-    const text = nmeaEpoch({ at: [-0.5, 51.2], time: 0, accuracyM: 0.02 });
+    const text = sentencesAt({ at: [-0.5, 51.2], time: 0, accuracyM: 0.02 });
     fc.assert(
       fc.property(
         fc.uint8Array({ maxLength: 300 }),

@@ -2,7 +2,7 @@ import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Feature, Geometry } from 'geojson';
 
 import { anchorOf, geometryTypeOf, lonLatOf, pathsOf } from '@core/features/geometry';
-import { circleRing } from '@core/geo/circle';
+import { ringAround } from '@core/geo/circle';
 import { unbrokenPath } from '@core/geo/path';
 import { travel } from '@core/geo/sphere';
 import type { FenceShape } from '@core/model/geofence';
@@ -99,7 +99,7 @@ function featuresOf({ geometry, radiusM, watched }: DrawnFence): Feature[] {
   const unbroken = (paths: number[][][]) => paths.map((path) => unbrokenPath(path.map(lonLatOf)));
   const paths = unbroken(pathsOf(geometry));
   if (geometryTypeOf(geometry) === 'point') {
-    const coordinates = paths.flat().map((centre) => [circleRing(centre, radiusM)]);
+    const coordinates = paths.flat().map((centre) => [ringAround(centre, radiusM)]);
     return [feature({ type: 'MultiPolygon', coordinates })];
   }
   const features: Feature[] = [];

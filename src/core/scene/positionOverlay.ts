@@ -1,6 +1,6 @@
 import type { Feature } from 'geojson';
 
-import { circleRing } from '@core/geo/circle';
+import { ringAround } from '@core/geo/circle';
 import type { Fix } from '@core/position/fix';
 
 import { MAX_ZOOM } from './camera';
@@ -82,7 +82,7 @@ export function positionSource(
     features.push({
       type: 'Feature',
       properties: { circle: true },
-      geometry: { type: 'Polygon', coordinates: [circleRing(at, accuracyM)] },
+      geometry: { type: 'Polygon', coordinates: [ringAround(at, accuracyM)] },
     });
   }
   // A source's coordinates are rounded at its last zoom; the default would lose centimetres.

@@ -1,4 +1,4 @@
-import { circleRing } from '@core/geo/circle';
+import { ringAround } from '@core/geo/circle';
 import { mapInk } from '@ui/tokens';
 
 import { styleErrors } from '../../../test/support/style';
@@ -27,7 +27,7 @@ test('vertices on screen have handles, and so do the middles of sides with room 
 });
 
 test('a crowd of vertices has no handles until the map is zoomed in', () => {
-  const crowd = { vertices: [100, 110].flatMap((m) => circleRing(view.centre, m)), closed: false };
+  const crowd = { vertices: [100, 110].flatMap((m) => ringAround(view.centre, m)), closed: false };
   expect(handlesOf(crowd, view)).toBeNull();
   expect(handlesOf(crowd, { ...view, zoom: 19, centre: crowd.vertices[0] })).not.toBeNull();
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { lonLatSchema } from '@core/geo/types';
-import { foldText } from '@core/text/search';
+import { searchSpelling } from '@core/text/search';
 
 const wordSchema = z.string().min(1).max(30);
 export const threeWordsSchema = z.tuple([wordSchema, wordSchema, wordSchema]);
@@ -21,7 +21,7 @@ const BETWEEN_WORDS = new RegExp(`(?:${HYPHEN.source}|[\\s.])+`);
  * mark, and with spaces they may be anybody's, or only a name.
  */
 export function readThreeWords(text: string) {
-  const marked = foldText(text).trim().replace(/\.$/, '');
+  const marked = searchSpelling(text).trim().replace(/\.$/, '');
   const bare = marked.replace(WHAT3WORDS_MARK, '');
   const { data: words } = threeWordsSchema.safeParse(bare.split(BETWEEN_WORDS));
   if (!words?.every((word) => /^[\p{L}\p{M}]{2,}$/u.test(word))) return null;

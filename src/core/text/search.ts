@@ -1,5 +1,5 @@
 /** Text as it is compared in searches and sorts: lower case, with no accents. */
-export const foldText = (text: string): string =>
+export const searchSpelling = (text: string): string =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -7,14 +7,14 @@ export const foldText = (text: string): string =>
 
 /** A test for texts that hold every word of the query, in any order. */
 export function matcherFor(query: string): (text: string) => boolean {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const words = searchSpelling(query).split(/\s+/).filter(Boolean);
   if (!words.length) return () => true;
   return (text) => {
-    const folded = foldText(text);
+    const folded = searchSpelling(text);
     return words.every((word) => folded.includes(word));
   };
 }
 
 /** Compared with `<`, these put "Block 2" before "Block 10". Hermes' collator is far slower. */
 export const naturalKey = (text: string): string =>
-  foldText(text).replace(/\d+/g, (digits) => digits.padStart(16, '0'));
+  searchSpelling(text).replace(/\d+/g, (digits) => digits.padStart(16, '0'));

@@ -2,7 +2,7 @@ import type { Polygon } from 'geojson';
 
 import { UserError } from '@core/errors';
 import { crossesItself } from '@core/geo/crossing';
-import { lineLengthM, ringAreaM2 } from '@core/geo/measure';
+import { pathLengthM, ringAreaM2 } from '@core/geo/measure';
 import { distanceM } from '@core/geo/sphere';
 import type { LonLat } from '@core/geo/types';
 import { placeOf, type TrackPoint } from '@core/model/track';
@@ -22,7 +22,7 @@ function withoutOverlap(line: LonLat[]): LonLat[] {
     const gapM = index >= line.length * 0.7 ? distanceM(line[0] ?? at, at) : Infinity;
     if (gapM < nearestM) [end, nearestM] = [index + 1, gapM];
   });
-  const cameBack = nearestM < lineLengthM(line) / 20;
+  const cameBack = nearestM < pathLengthM(line) / 20;
   return cameBack ? line.slice(0, end) : line;
 }
 
@@ -35,7 +35,7 @@ export function areaWithin(points: readonly TrackPoint[]): Polygon {
   for (const share of SHARES_OF_ACCURACY) {
     const ring = simplified(closed, share * accuracyM);
     if (crossesItself(ring.slice(1))) continue;
-    if (ring.length < 4 || 2 * ringAreaM2(ring) < LEAST_WIDTH_M * lineLengthM(ring))
+    if (ring.length < 4 || 2 * ringAreaM2(ring) < LEAST_WIDTH_M * pathLengthM(ring))
       throw new UserError('This track encloses no area. Walk right round the boundary.');
     return { type: 'Polygon', coordinates: [ring] };
   }

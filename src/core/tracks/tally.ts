@@ -1,6 +1,6 @@
 import { bboxOf } from '@core/features/geometry';
 import { joinBoxes } from '@core/geo/bbox';
-import { lineLengthM } from '@core/geo/measure';
+import { pathLengthM } from '@core/geo/measure';
 import { placeOf, type Track, type TrackPoint } from '@core/model/track';
 
 type Extent = Pick<Track, 'pointCount' | 'bbox'>;
@@ -30,7 +30,7 @@ export function createTrackTally() {
     add(points: readonly TrackPoint[], startsSegment: boolean): void {
       if (startsSegment) last = lastTime = undefined;
       Object.assign(figures, extendedBy(figures, points));
-      figures.distanceM += lineLengthM((last ? [last, ...points] : points).map(placeOf));
+      figures.distanceM += pathLengthM((last ? [last, ...points] : points).map(placeOf));
       last = points.at(-1) ?? last;
       for (const { t } of points) {
         if (t === undefined || t < (lastTime ?? t)) continue;

@@ -11,14 +11,14 @@ export const LENGTH_UNITS: Record<Units, { short: Unit; long: Unit }> = {
   nautical: { short: METRE, long: { name: 'NM', size: 1852 } },
 };
 
-export function distanceParts(metres: number, units: Units): Quantity {
+export function lengthParts(metres: number, units: Units): Quantity {
   const { short, long } = LENGTH_UNITS[units];
   const roundsToLong = Math.abs(metres) + short.size / 2 >= long.size;
   return roundsToLong ? inUnit(metres, long) : inUnit(metres, short, 1);
 }
 
 export const formatDistance = (metres: number, units: Units): string =>
-  asText(distanceParts(metres, units));
+  asText(lengthParts(metres, units));
 
 export const formatHeight = (metres: number, units: Units): string =>
   asText(inUnit(metres, LENGTH_UNITS[units].short, 0));

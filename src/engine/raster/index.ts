@@ -6,7 +6,7 @@ import { startArchive } from '@engine/tiles/archive';
 import { withCrew, type Hand } from '@engine/tiles/crew';
 import { gridOf } from '@engine/tiles/grid';
 import { makeTiles } from '@engine/tiles/makeTiles';
-import { planTiles } from '@engine/tiles/plan';
+import { layOutTiles } from '@engine/tiles/plan';
 import { startThumbnail } from '@engine/tiles/thumbnail';
 
 import { describe, locate } from './describe';
@@ -48,7 +48,7 @@ async function tileMap(
       recipe: joinBytes(await Promise.all(shares)),
       maxReaders: Infinity,
     };
-    const plan = planTiles(grid, previewPixelSide(grid), picture, small);
+    const plan = layOutTiles(grid, previewPixelSide(grid), picture, small);
     const archive = await startArchive(await create('preview'), plan.pyramid, bbox);
     await makeTiles(hands, { format: 'pixels', picture: inMemory }, plan, {
       onTile: (at, { image }) => archive.add(at, image),
@@ -59,7 +59,7 @@ async function tileMap(
 
   async function writeTiles(hands: Promise<Hand>[]) {
     const output = await create('tiles');
-    const plan = planTiles(grid, fullPixelSide(grid, picture), picture);
+    const plan = layOutTiles(grid, fullPixelSide(grid, picture), picture);
     const archive = await startArchive(output, plan.pyramid, bbox);
     const { paste, pixels, widthPx, heightPx } = startThumbnail(grid, plan);
     let [blank, reported] = [true, 0];

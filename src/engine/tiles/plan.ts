@@ -36,7 +36,7 @@ function pyramidFor({ extent: [left, top, right, bottom] }: Grid, pixelSide: num
 }
 
 /** Lays tiles with pixels of `pixelSide` over `picture`, which shows the same ground as `full`. */
-export function planTiles(grid: Grid, pixelSide: number, full: Picture, picture = full): Plan {
+export function layOutTiles(grid: Grid, pixelSide: number, full: Picture, picture = full): Plan {
   const pyramid = pyramidFor(grid, pixelSide);
   const zoom = pyramid.maxZoom;
   const count = 2 ** zoom;

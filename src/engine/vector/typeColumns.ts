@@ -2,7 +2,7 @@ import { RECORDED } from '@core/exchange/recorded';
 import { uniqueNames } from '@core/exchange/uniqueNames';
 import type { AttributeValue } from '@core/model/feature';
 import type { Field } from '@core/model/layer';
-import { foldText } from '@core/text/search';
+import { searchSpelling } from '@core/text/search';
 
 import type { Column, Row } from './harvest';
 
@@ -54,7 +54,9 @@ const NAMING = [
 
 export function namingKey(fields: Field[]): string | undefined {
   const keys = fields.map(({ key }) => key);
-  return NAMING.map((pattern) => keys.find((key) => pattern.test(foldText(key)))).find(Boolean);
+  return NAMING.map((pattern) => keys.find((key) => pattern.test(searchSpelling(key)))).find(
+    Boolean,
+  );
 }
 
 function fieldOf({ key, type: declared, options }: Column, values: AttributeValue[]): Role {

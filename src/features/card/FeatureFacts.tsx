@@ -10,7 +10,7 @@ import type { GeometryType, Layer } from '@core/model/layer';
 import type { Units } from '@core/model/settings';
 import { formatMoment } from '@core/text/dates';
 import { areaParts } from '@core/units/area';
-import { distanceParts } from '@core/units/distance';
+import { lengthParts } from '@core/units/distance';
 import { formatNumber } from '@core/units/number';
 import { useCopyCoordinate } from '@features/coordinates/useCopyCoordinate';
 import { useFormatCoordinate } from '@features/coordinates/useFormatCoordinate';
@@ -25,7 +25,7 @@ import { Text } from '@ui/Text';
 
 function figuresOf(geometry: Geometry, type: GeometryType, units: Units): Figure[] {
   const points = { label: 'Points', value: formatNumber(vertexCount(geometry)) };
-  const length = distanceParts(geometryLengthM(geometry), units);
+  const length = lengthParts(geometryLengthM(geometry), units);
   if (type === 'point') return [points];
   if (type === 'line') return [{ label: 'Length', ...length }, points];
   return [

@@ -7,7 +7,7 @@ import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { getCatalogueItem } from '@core/api/catalogue';
-import { bboxCentre, distanceToBboxM } from '@core/geo/bbox';
+import { bboxCentre, gapToBboxM } from '@core/geo/bbox';
 import { distanceM } from '@core/geo/sphere';
 import type { Bbox } from '@core/geo/types';
 import { type CatalogueItem, CATEGORY_NAMES } from '@core/model/catalogueItem';
@@ -43,7 +43,7 @@ function ItemFacts({ item }: { item: CatalogueItem }) {
   const alone = useMemo(() => [item], [item]);
   const whereabouts = useStore(useApp().position, ({ fix, stale }) => {
     if (!fix || stale) return null;
-    const awayM = distanceToBboxM(item.bbox, fix.at);
+    const awayM = gapToBboxM(item.bbox, fix.at);
     return awayM ? `${formatDistance(awayM, units)} away` : 'On this map';
   });
   return (

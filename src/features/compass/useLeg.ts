@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { distanceM } from '@core/geo/sphere';
 import type { LonLat } from '@core/geo/types';
-import { distanceParts } from '@core/units/distance';
+import { lengthParts } from '@core/units/distance';
 import { UNKNOWN } from '@core/units/quantity';
 import { useTravelTime } from '@features/measure/PacePicker';
 import { useApp } from '@features/shell/appContext';
@@ -20,7 +20,7 @@ export function useLeg(to: LonLat | undefined) {
   const awayM = here && to ? distanceM(here, to) : null;
   const figures = [
     { label: 'Bearing', ...useBearingParts(here, to) },
-    { label: 'Distance', ...(awayM === null ? UNKNOWN : distanceParts(awayM, units)) },
+    { label: 'Distance', ...(awayM === null ? UNKNOWN : lengthParts(awayM, units)) },
     { label: PACE_LABELS[pace], ...useTravelTime(awayM) },
   ];
   const caution = !here

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { distanceToBboxM } from '@core/geo/bbox';
+import { gapToBboxM } from '@core/geo/bbox';
 import { sheetCovers } from '@core/library/coverage';
 import { formatDistance } from '@core/units/distance';
 import { useUnits } from '@features/settings/useUnits';
@@ -20,7 +20,7 @@ export function OutsideBanner() {
   const better = useCoveringMap(outsideAt);
   if (!sheet || !outsideAt) return null;
 
-  const awayM = distanceToBboxM(sheet.bbox, outsideAt);
+  const awayM = gapToBboxM(sheet.bbox, outsideAt);
   const text = `You are outside this map${awayM >= 1 ? `, ${formatDistance(awayM, units)} away` : ''}.`;
   return (
     <Banner

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { measureShape } from '@core/measure/measurement';
 import { areaParts } from '@core/units/area';
-import { distanceParts } from '@core/units/distance';
+import { lengthParts } from '@core/units/distance';
 import { UNKNOWN } from '@core/units/quantity';
 import { useUnits } from '@features/settings/useUnits';
 import type { Sketch } from '@state/navigation/sketch';
@@ -17,7 +17,7 @@ export function useShapeFigures(sketch: Sketch) {
     () => measureShape({ vertices, closed }),
     [vertices, closed],
   );
-  const length = lengthM === null ? UNKNOWN : distanceParts(lengthM, units);
+  const length = lengthM === null ? UNKNOWN : lengthParts(lengthM, units);
   const figures: Figure[] = closed
     ? [
         { label: 'Area', ...(areaM2 === null ? UNKNOWN : areaParts(areaM2, units)) },

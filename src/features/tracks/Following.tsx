@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { speedMpsOf } from '@core/measure/speeds';
 import { guideLayers, guideSource } from '@core/scene/trackOverlay';
-import { distanceParts, formatDistance } from '@core/units/distance';
+import { lengthParts, formatDistance } from '@core/units/distance';
 import { durationParts, formatDuration } from '@core/units/duration';
 import { UNKNOWN } from '@core/units/quantity';
 import { MapOverlay } from '@features/map/mapStage';
@@ -105,11 +105,11 @@ export function FollowPanel() {
       <SheetHeader title={name} onClose={close} />
       <Figures
         figures={[
-          { label: 'Remaining', ...distanceParts(remainingM, units) },
+          { label: 'Remaining', ...lengthParts(remainingM, units) },
           { label: 'Time left', ...durationParts(seconds) },
           {
             label: 'Off the line',
-            ...(offM === null ? UNKNOWN : distanceParts(offM, units)),
+            ...(offM === null ? UNKNOWN : lengthParts(offM, units)),
           },
         ]}
       />

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { Track } from '@core/model/track';
-import { distanceParts } from '@core/units/distance';
+import { lengthParts } from '@core/units/distance';
 import { formatClock } from '@core/units/duration';
 import { formatNumber } from '@core/units/number';
 import { UNKNOWN } from '@core/units/quantity';
@@ -27,7 +27,7 @@ export function TrackFigures({ track }: { track: Track }) {
   return (
     <Figures
       figures={[
-        { label: 'Distance', ...distanceParts(track.distanceM, useUnits()) },
+        { label: 'Distance', ...lengthParts(track.distanceM, useUnits()) },
         { label: 'Time', value: untimed ? UNKNOWN.value : clock },
         { label: 'Points', value: formatNumber(track.pointCount) },
       ]}

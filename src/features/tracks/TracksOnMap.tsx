@@ -2,7 +2,7 @@ import { memo, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { edgeDistanceM } from '@core/features/nearby';
+import { gapToOutlineM } from '@core/features/nearby';
 import { boxesOverlap } from '@core/geo/bbox';
 import { metresPerPoint, visibleBbox } from '@core/scene/camera';
 import { type DrawnTrack, trackLayers, trackSource } from '@core/scene/trackOverlay';
@@ -69,7 +69,7 @@ function SavedTracks({ share, onTap }: { share: number; onTap: (id: string) => v
     const { viewport } = mapView.getState();
     const reachM = viewport ? TAP_REACH_PT * metresPerPoint(viewport) : 0;
     const hit = shapes.find(
-      ({ lines }) => edgeDistanceM({ type: 'MultiLineString', coordinates: lines }, at) < reachM,
+      ({ lines }) => gapToOutlineM({ type: 'MultiLineString', coordinates: lines }, at) < reachM,
     );
     if (hit) onTap(hit.track.id);
     return hit !== undefined;

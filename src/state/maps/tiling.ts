@@ -1,6 +1,6 @@
 import type { TiledMap, TileMapInput } from '@core/engine/mapJobs';
 import { messageOf, UserError } from '@core/errors';
-import { bboxCentre, distanceToBboxM } from '@core/geo/bbox';
+import { bboxCentre, gapToBboxM } from '@core/geo/bbox';
 import { distanceM } from '@core/geo/sphere';
 import type { MapDoc, TiledFrame } from '@core/model/mapDoc';
 import type { Placement } from '@core/model/placement';
@@ -16,8 +16,7 @@ export type Tiling = ReturnType<typeof createTiling>;
 
 /** Whether one frame's middle lies within the other's own span of it. */
 const isNear = (frame: Frame, { bbox }: Frame) =>
-  distanceToBboxM(bbox, bboxCentre(frame.bbox)) <=
-  distanceM([bbox[0], bbox[1]], [bbox[2], bbox[3]]);
+  gapToBboxM(bbox, bboxCentre(frame.bbox)) <= distanceM([bbox[0], bbox[1]], [bbox[2], bbox[3]]);
 
 /** Makes the tiles of a map whose original is in the library. */
 export function createTiling(

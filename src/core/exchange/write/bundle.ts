@@ -3,7 +3,7 @@ import type { Feature } from '@core/model/feature';
 import type { Layer } from '@core/model/layer';
 import type { Photo } from '@core/model/photo';
 import type { Track, TrackPoint } from '@core/model/track';
-import { foldText } from '@core/text/search';
+import { searchSpelling } from '@core/text/search';
 
 import { geometriesOf, noParts, positionOf } from '../parts';
 import { uniqueNames } from '../uniqueNames';
@@ -55,7 +55,7 @@ export function namePhotos(layers: ExportLayer[]): Bundle['photoPaths'] {
   for (const { features } of layers) {
     for (const { name, photos } of features.filter((each) => each.photos.length)) {
       const stem =
-        foldText(name)
+        searchSpelling(name)
           .match(/[a-z\d]+/g)
           ?.join('-')
           .slice(0, 40) ?? 'photo';

@@ -2,7 +2,7 @@ import type { XY } from '@core/crs/crs';
 import { createProjection } from '@core/crs/projection';
 import { crsFromSystem } from '@core/crs/resolve';
 import { findSystem } from '@core/crs/table';
-import { distanceToBboxM } from '@core/geo/bbox';
+import { gapToBboxM } from '@core/geo/bbox';
 
 /** Surveys run a little over the edge of their zone. */
 const NEAR_M = 50_000;
@@ -13,6 +13,6 @@ export function checkAxes(code: string, [x, y]: XY) {
   const crs = system && crsFromSystem(system);
   if (!crs) return null;
   const { toLonLat } = createProjection(crs);
-  const fits = (point: XY) => distanceToBboxM(system.area, toLonLat(point)) < NEAR_M;
+  const fits = (point: XY) => gapToBboxM(system.area, toLonLat(point)) < NEAR_M;
   return { system, fits: fits([x, y]), fitsTurned: fits([y, x]) };
 }

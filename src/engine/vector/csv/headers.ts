@@ -1,4 +1,4 @@
-import { foldText } from '@core/text/search';
+import { searchSpelling } from '@core/text/search';
 
 /** How surely a pair of headers names its axes. X and Y are turned about in some countries. */
 export type Naming = 'degrees' | 'grid' | 'xy';
@@ -27,7 +27,7 @@ const HEIGHT =
 
 /** A header as lower-case words, whether it was written "Lat_DD", "latDD" or "Lat (DD)". */
 export const wordsOf = (header: string): string =>
-  foldText(header.slice(0, 100).replace(/([a-z])([A-Z])/g, '$1 $2'))
+  searchSpelling(header.slice(0, 100).replace(/([a-z])([A-Z])/g, '$1 $2'))
     .normalize()
     .replaceAll('ł', 'l')
     .replace(/\P{L}+/gu, ' ')
