@@ -52,6 +52,17 @@ test('Free has none, Plus five on each map, and only Pro global ones', async () 
   ]);
 });
 
+test('a fence made from a line takes its name, and alerts within 20 m of it', async () => {
+  const app = await onMap('plus');
+  const geometry = { type: 'LineString' as const, coordinates: [placeAt(200), placeAt(300)] };
+  app.fenceDraft.begin({ name: 'Stream', geometry });
+  await app.geofences.add({ ...app.fenceDraft.getState().terms, ...app.fenceDraft.shape() });
+  await app.walk(150, 178);
+  expect(alerts(app)).toEqual([]);
+  await app.walk(179, 184);
+  expect(alerts(app)).toEqual(['Entered Stream']);
+});
+
 test('alerts once, with no track recording, and not again after a restart', async () => {
   const first = await onMap('plus');
   const { id } = await addFence(first, 'Quarry');
