@@ -10,7 +10,9 @@ test('acceptance 11: a map bought with a test card is paid, downloads and opens 
   await app.launch({ gps: { at: lake.position } });
   const user = await backEnd.signIn();
   await app.tab('Catalogue').click();
-  await app.button(/^Mirror Lake trails/).click();
+  const row = app.button(/^Mirror Lake trails/);
+  await expect(row.locator('img')).not.toHaveJSProperty('naturalWidth', 0, { timeout: 60_000 });
+  await row.click();
   await expect(app.button('Download')).toBeHidden();
   await expect(app.text('On this map')).toBeAttached();
   await app.look('catalogue-item');

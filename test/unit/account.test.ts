@@ -72,3 +72,10 @@ test('with no Firebase project the app is Free, and each call needs a connection
     await expect(call()).rejects.toThrow('Needs a connection');
   }
 });
+
+test('an unsent message to support is shown only to its writer', async () => {
+  const app = await launch(PRO_ENDS - HOUR_MS);
+  expect(app.support.draft()).toBe(sample.supportDraft.data.message);
+  await app.session.signOut();
+  expect(app.support.draft()).toBe('');
+});

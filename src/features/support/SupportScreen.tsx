@@ -22,7 +22,7 @@ export function SupportScreen() {
   const user = useStore(session, (state) => state.user);
   const online = useStore(connection, (state) => state.online);
   const { locked } = useProTool('prioritySupport');
-  const [message, setMessage] = useState(support.getState().message);
+  const [message, setMessage] = useState(support.draft);
   const tickets = useQuery({
     queryKey: [listTickets.path],
     queryFn: ({ signal }) => api.call(listTickets, {}, { signal }),

@@ -20,7 +20,7 @@ export async function openAccount(base: Base) {
     session,
     entitlement: createEntitlement(base, session),
     purchases: await openPurchases(base, api, session),
-    support: await openSupport(base, api),
+    support: await openSupport(base, api, session),
     /** Whose new records are: null while signed out. */
     ownerId: (): string | null => session.getState().user?.id ?? null,
   };

@@ -5,15 +5,27 @@ import type { Api } from '@data/api/client';
 import type { Base } from '@state/base';
 import { openSaved } from '@state/saved';
 
-const draftSchema = z.object({ draftId: z.string(), message: z.string() });
+import type { Session } from './session';
+
+const draftSchema = z.object({
+  draftId: z.string(),
+  message: z.string(),
+  writerId: z.string().nullable(),
+});
 
 /** The message to support that is being written. It stays until the server has taken it. */
-export async function openSupport({ records, platform }: Base, api: Api) {
-  const blank = () => ({ draftId: platform.device.newId(), message: '' });
+export async function openSupport({ records, platform }: Base, api: Api, session: Session) {
+  const userId = () => session.getState().user?.id ?? null;
+  const blank = () => ({ draftId: platform.device.newId(), message: '', writerId: null });
   const { save, ...store } = await openSaved(records, 'supportDraft', draftSchema, blank());
   return {
     ...store,
-    keep: (message: string) => save({ message }),
+    /** What one account wrote is not shown to the phone's next user. */
+    draft(): string {
+      const { message, writerId } = store.getState();
+      return writerId === null || writerId === userId() ? message : '';
+    },
+    keep: (message: string) => save({ message, writerId: userId() }),
     async send(message: string) {
       await api.call(sendTicket, { draftId: store.getState().draftId, message });
       await save(blank());
