@@ -1,7 +1,7 @@
 import { bytesOf, pack, unpack, type HostMessage, type PageMessage } from '@core/engine/protocol';
-import { isUserError, type JobHandler, Refused } from '@engine/job';
+import type { JobHandler } from '@engine/job';
 import type { Ask } from '@engine/page/bridge';
-import { createOutput, openInput } from '@engine/page/hostFiles';
+import { runJob } from '@engine/page/runJob';
 import { vectorJobs } from '@engine/vector/index';
 import type { EngineHost } from '@platform/engine';
 
@@ -16,19 +16,8 @@ export const vectorEngine: EngineHost = {
     const ask: Ask = (request, bytes) =>
       new Promise((resolve) => tell({ ...request, id: waiting.push(resolve) - 1 }, bytes));
 
-    async function run(job: string, input: unknown): Promise<PageMessage> {
-      try {
-        const result = await (vectorJobs as Record<string, JobHandler>)[job]!(input, {
-          open: (file) => openInput(ask, file),
-          create: (file) => createOutput(ask, file),
-          emit: async (event) => void (await ask({ type: 'event', event })),
-        });
-        return { type: 'done', result };
-      } catch (error) {
-        if (error instanceof Refused) return { type: 'done', result: error.refusal };
-        return { type: 'failed', message: (error as Error).message, forUser: isUserError(error) };
-      }
-    }
+    const run = (job: string, input: unknown) =>
+      runJob((vectorJobs as Record<string, JobHandler>)[job]!, input, ask);
 
     tell({ type: 'ready' });
     return {
