@@ -23,3 +23,6 @@ export type NewPhoto = Omit<Photo, 'id' | 'localPath'> & { id?: string; format: 
 
 export const photoPath = (id: string, format: NewPhoto['format']): string =>
   `${PHOTOS_FOLDER}/${id}.${format}`;
+
+export const photoFormat = (localPath: string): NewPhoto['format'] =>
+  localPath.endsWith('.png') ? 'png' : 'jpg';

@@ -1,17 +1,16 @@
 import prettyBytes from 'pretty-bytes';
-import { useStore } from 'zustand';
 
 import type { MapDoc } from '@core/model/mapDoc';
 import { formatDay, formatMoment } from '@core/text/dates';
 import { formatDistance } from '@core/units/distance';
-import { useApp } from '@features/shell/appContext';
+import { useUnits } from '@features/settings/useUnits';
 import { Details } from '@ui/Details';
 import { Sheet } from '@ui/Sheet';
 
 import { FILE_TYPE_NAMES, SOURCE_NAMES } from './labels';
 
 export function MapDetails({ map, onClose }: { map: MapDoc; onClose: () => void }) {
-  const units = useStore(useApp().settings, (state) => state.units);
+  const units = useUnits();
   const sheet = map.tiled[0]?.sheet;
   const sides = sheet && [sheet.widthPx, sheet.heightPx];
   return (

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
 
-import type { Photo } from '@core/model/photo';
+import { type Photo, photoFormat } from '@core/model/photo';
 import { formatMoment } from '@core/text/dates';
 import { useFormatCoordinate } from '@features/coordinates/useFormatCoordinate';
 import { useApp } from '@features/shell/appContext';
@@ -41,7 +41,7 @@ export function PhotoViewer({ photos, first, onRemove, onClose }: Props) {
   const title = `Photo ${index + 1} of ${photos.length}`;
   const step = (by: number) => photos[index + by] && setIndex(index + by);
   const share = () =>
-    platform.device.shareFile(uri, localPath.endsWith('png') ? 'image/png' : 'image/jpeg');
+    platform.device.shareFile(uri, photoFormat(localPath) === 'png' ? 'image/png' : 'image/jpeg');
   const actions = (
     <>
       <IconButton

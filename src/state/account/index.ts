@@ -15,13 +15,14 @@ export async function openAccount(base: Base) {
   }
   const api = createApi(base.platform.backEnd, () => base.connection.getState().online);
   const session = await openSession(base, api);
+  const ownerId = (): string | null => session.getState().user?.id ?? null;
   return {
     api,
     session,
     entitlement: createEntitlement(base, session),
     purchases: await openPurchases(base, api, session),
-    support: await openSupport(base, api, session),
+    support: await openSupport(base, api, ownerId),
     /** Whose new records are: null while signed out. */
-    ownerId: (): string | null => session.getState().user?.id ?? null,
+    ownerId,
   };
 }

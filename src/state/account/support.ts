@@ -5,8 +5,6 @@ import type { Api } from '@data/api/client';
 import type { Base } from '@state/base';
 import { openSaved } from '@state/saved';
 
-import type { Session } from './session';
-
 const draftSchema = z.object({
   draftId: z.string(),
   message: z.string(),
@@ -14,8 +12,11 @@ const draftSchema = z.object({
 });
 
 /** The message to support that is being written. It stays until the server has taken it. */
-export async function openSupport({ records, platform }: Base, api: Api, session: Session) {
-  const userId = () => session.getState().user?.id ?? null;
+export async function openSupport(
+  { records, platform }: Base,
+  api: Api,
+  userId: () => string | null,
+) {
   const blank = () => ({ draftId: platform.device.newId(), message: '', writerId: null });
   const { save, ...store } = await openSaved(records, 'supportDraft', draftSchema, blank());
   return {

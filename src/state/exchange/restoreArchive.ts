@@ -13,6 +13,7 @@ import {
 } from '@core/exchange/archive';
 import { damaged } from '@core/exchange/limits';
 import { isZip, openZip, type ZipEntry } from '@core/exchange/zipReader';
+import { photoFormat } from '@core/model/photo';
 import { symbolPath } from '@core/model/symbolSet';
 import { type FileStore, SCRATCH } from '@platform/files';
 import { checked } from '@state/fieldData/changes';
@@ -90,7 +91,7 @@ export async function restoreArchive(
         }
         await batch.addPhoto(`${scratch}/${localPath}`, {
           ...photo,
-          format: localPath.endsWith('png') ? 'png' : 'jpg',
+          format: photoFormat(localPath),
         });
       }
       batch.addFeatures(layerId, [feature]);

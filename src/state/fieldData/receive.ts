@@ -3,7 +3,7 @@ import { UserError } from '@core/errors';
 import type { Draft } from '@core/model/draft';
 import type { Feature } from '@core/model/feature';
 import type { Layer } from '@core/model/layer';
-import type { Photo } from '@core/model/photo';
+import { type Photo, photoFormat } from '@core/model/photo';
 import { isAnothers, touched } from '@core/model/stamps';
 import type { SymbolSet } from '@core/model/symbolSet';
 import type { PhotoFiles } from '@data/field/photoFiles';
@@ -39,7 +39,7 @@ export function createReceive(
     (
       await photoFiles.place(path, {
         ...photo,
-        format: photo.localPath.endsWith('.png') ? 'png' : 'jpg',
+        format: photoFormat(photo.localPath),
       })
     ).photo;
   const isHere = async ({ localPath }: Photo) => (await files.size(localPath)) !== null;
